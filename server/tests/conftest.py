@@ -1,0 +1,100 @@
+"""Fixtures: one migrated database per run, and one rolled-back transaction per test."""
+
+import os
+import secrets
+from contextlib import contextmanager
+from pathlib import Path
+
+import pytest
+from alembic import command
+from alembic.config import Config
+from fastapi.testclient import TestClient
+from sqlalchemy import event, make_url, text
+from sqlalchemy.orm import sessionmaker
+
+from storeyline.application import create_app
+from storeyline.database import create_database_engine
+from storeyline.settings import DatabaseSettings
+
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
+
+
+@contextmanager
+def create_migrated_database():
+    """Yield the URL of a new, migrated database, and drop it on exit."""
+    name = f"storeyline_test_{secrets.token_hex(4)}"
+    server_url = make_url(SERVER_URL)
+    url = server_url.set(database=name).render_as_string(hide_password=False)
+    server = create_database_engine(
+        server_url.set(database="postgres").render_as_string(hide_password=False)
+    )
+    with server.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text(f"CREATE DATABASE {name}"))
+        try:
+            config = Config(Path(__file__).parents[1] / "alembic.ini")
+            config.attributes["database_url"] = url
+            command.upgrade(config, "head")
+            yield url
+        finally:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    server.dispose()
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_migrated_database() as url:
+        yield url
+
+
+@pytest.fixture
+def isolated_database_url():
+    """A database of its own, for a test that commits or starts another process."""
+    with create_migrated_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def session_factory(engine):
+    with engine.connect() as connection:
+        transaction = connection.begin()
+        yield sessionmaker(connection, join_transaction_mode="create_savepoint")
+        transaction.rollback()
+
+
+@pytest.fixture
+def session(session_factory):
+    with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def app(database_url, session_factory):
+    app = create_app(DatabaseSettings(database_url=database_url))
+    app.state.session_factory = session_factory
+    return app
+
+
+@pytest.fixture
+def client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def executed_queries(engine):
+    """The SELECT statements that the test has executed so far."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        if statement.lstrip().startswith(("SELECT", "WITH")):
+            statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)
