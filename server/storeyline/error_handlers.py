@@ -1,10 +1,21 @@
 """Maps exceptions to `{code, detail}` responses."""
 
+from http import HTTPStatus
+from typing import Any
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 
 from storeyline.errors import ApiError, InvalidParameterError
+from storeyline.schemas import ErrorBody
+
+
+def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
+    return {
+        status_code: {"model": ErrorBody, "description": HTTPStatus(status_code).phrase}
+        for status_code in status_codes
+    }
 
 
 def build_error_response(error: ApiError) -> JSONResponse:

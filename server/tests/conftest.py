@@ -14,7 +14,7 @@ from sqlalchemy.orm import sessionmaker
 
 from storeyline.application import create_app
 from storeyline.database import create_database_engine
-from storeyline.settings import DatabaseSettings
+from tests.support import build_settings
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
 
@@ -75,8 +75,13 @@ def session(session_factory):
 
 
 @pytest.fixture
-def app(database_url, session_factory):
-    app = create_app(DatabaseSettings(database_url=database_url))
+def settings(database_url):
+    return build_settings(database_url)
+
+
+@pytest.fixture
+def app(settings, session_factory):
+    app = create_app(settings)
     app.state.session_factory = session_factory
     return app
 
