@@ -1,0 +1,7 @@
+import { useMarketQuery } from './useMarketQuery';
+
+// Many components read it, and a datasetChanged event refreshes it.
+const MAX_AGE_MS = 5 * 60 * 1000;
+
+export const useDataset = () =>
+  useMarketQuery({ path: '/dataset', maxAgeMs: MAX_AGE_MS });

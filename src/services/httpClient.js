@@ -1,0 +1,104 @@
+import axios from 'axios';
+
+import { REQUEST_TIMEOUT_MS } from '../constants/limits';
+import { parseJsonObject } from './parseJsonObject';
+import { RequestError } from './RequestError';
+import { buildRequestUrl } from './requestUrl';
+
+const NETWORK_AUTHENTICATION_REQUIRED = 511;
+
+// A reverse proxy reports an outage with an HTML 5xx. Any other body that is
+// not JSON comes from a captive portal, whatever its status.
+const isApiResponse = ({ status, text, body }) =>
+  body !== null ||
+  (status < 400 && text === '' && status !== 200) ||
+  (status >= 500 && status !== NETWORK_AUTHENTICATION_REQUIRED);
+
+/**
+ * @param {object} options
+ * @param {string} options.baseUrl
+ * @param {Function} [options.transport] An axios adapter; the platform's by default.
+ * @param {() => string|null} options.getToken
+ * @param {() => boolean} options.isConnected
+ * @param {(token: string) => Promise<void>} options.onUnauthorized Receives the rejected token.
+ */
+export const createHttpClient = ({
+  baseUrl,
+  transport,
+  getToken,
+  isConnected,
+  onUnauthorized,
+}) => {
+  const client = axios.create({
+    adapter: transport,
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    responseType: 'text',
+    transformResponse: text => text,
+    validateStatus: null,
+  });
+
+  /**
+   * Resolves to `{status, etag, text, body}` for a 2xx or 304 response.
+   * Rejects with a RequestError, or with axios's error after `signal` aborts.
+   */
+  const sendRequest = async ({
+    method = 'GET',
+    path,
+    params,
+    body: requestBody,
+    etag,
+    signal,
+    token = getToken(),
+  }) => {
+    const description = `${method} ${path}`;
+    if (!isConnected()) {
+      throw new RequestError({ message: `${description}: device is offline` });
+    }
+
+    const response = await client
+      .request({
+        method,
+        url: buildRequestUrl({ path, params }),
+        data: requestBody,
+        signal,
+        headers: {
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(etag && { 'If-None-Match': etag }),
+        },
+      })
+      .catch(error => {
+        throw axios.isCancel(error)
+          ? error
+          : new RequestError({ message: `${description}: ${error.message}` });
+      });
+
+    const { status } = response;
+    const text = response.data ?? '';
+    const body = parseJsonObject(text);
+    if (!isApiResponse({ status, text, body })) {
+      throw new RequestError({
+        message: `${description}: status ${status} without a JSON body`,
+      });
+    }
+    if (status === 401 && token) {
+      await onUnauthorized(token);
+    }
+    if (status >= 400) {
+      const message = `${description}: status ${status}`;
+      throw new RequestError({ message, status, body });
+    }
+    return { status, etag: response.headers.etag ?? null, text, body };
+  };
+
+  /** Sends a GET that needs no account: after a 401 it repeats as a guest. */
+  const readPublicResource = request =>
+    sendRequest(request).catch(error => {
+      if (error.status !== 401) {
+        throw error;
+      }
+      return sendRequest({ ...request, token: null });
+    });
+
+  return { sendRequest, readPublicResource };
+};
