@@ -1,57 +1,135 @@
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import { createCacheDatabase } from '../storage/cacheDatabase';
-import { createCachedProjects } from '../storage/cachedProjects';
-import { createResponseCache } from '../storage/responseCache';
+import { openUserDatabase } from '../storage/userDatabase';
+import { createCredentialsStore } from '../stores/credentialsStore';
 import { createSettingsStore } from '../stores/settingsStore';
 import { createToastStore } from '../stores/toastStore';
+import { createEventStream } from '../sync/eventStream';
+import { createServerClock } from '../sync/serverClock';
+import { createMarketServices } from './createMarketServices';
+import { createUserServices } from './createUserServices';
 import { createHttpClient } from './httpClient';
-import { createMarketData } from './marketData';
-import { createQueryClient, refreshMarketQueries } from './marketQueries';
-import { createProjectSearch } from './projectSearch';
-import { createRecentProjects } from './recentProjects';
+import { refreshMarketQueries } from './marketQueries';
 
-export const createServices = async adapters => {
+/** Reloads data when connectivity, the account or the app state changes. Returns the unsubscribe function. */
+const subscribeToChanges = ({
+  adapters,
+  connectivity,
+  credentialsStore,
+  eventStream,
+  queryClient,
+  sync,
+}) => {
+  const restartSync = () => {
+    eventStream.reconnect();
+    sync.restart();
+  };
+  const refreshAll = () => {
+    refreshMarketQueries(queryClient);
+    restartSync();
+  };
+
+  const appStateSubscription = (adapters.appState ?? AppState).addEventListener(
+    'change',
+    state => state === 'active' && refreshAll(),
+  );
+  const unsubscribeFromCredentials = credentialsStore.subscribe(restartSync);
+  const unsubscribeFromConnectivity = adapters.connectivity.subscribe(
+    isConnected => {
+      if (isConnected !== connectivity.getState().isConnected) {
+        connectivity.setState({ isConnected });
+        refreshAll();
+      }
+    },
+  );
+  restartSync();
+
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFromCredentials();
+    unsubscribeFromConnectivity();
+  };
+};
+
+/**
+ * Creates and starts the data layer of one device. Rejects only if the user
+ * database cannot be opened or read.
+ *
+ * @param {object} adapters The device adapters. `httpTransport` (an axios adapter),
+ *   `openSocket` and `appState` are optional and default to React Native's.
+ * @param {{maxCacheBytes?: number}} [options]
+ */
+export const createServices = async (adapters, { maxCacheBytes } = {}) => {
+  const { database, isNew } = await openUserDatabase(adapters.database);
   const toasts = createToastStore();
   const { enqueueToast } = toasts.getState();
   const connectivity = createStore(() => ({ isConnected: true }));
-  const queryClient = createQueryClient();
-  const httpClient = createHttpClient({
-    baseUrl: adapters.apiBaseUrl,
-    transport: adapters.httpTransport,
-    getToken: () => null,
+  const [settings, serverClock, credentialsStore] = await Promise.all([
+    createSettingsStore({ settings: adapters.settings, enqueueToast }),
+    createServerClock(adapters),
+    createCredentialsStore({
+      tokenStorage: adapters.tokenStorage,
+      isNewInstall: isNew,
+    }),
+  ]);
+
+  const connection = {
+    apiBaseUrl: adapters.apiBaseUrl,
+    getToken: () => credentialsStore.getState().credentials?.token ?? null,
     isConnected: () => connectivity.getState().isConnected,
+    onUnauthorized: token => userServices.session.handleRejectedToken(token),
+  };
+  const httpClient = createHttpClient({
+    ...connection,
+    transport: adapters.httpTransport,
+    serverClock,
   });
-  const cacheDatabase = createCacheDatabase(adapters.database);
-  const responseCache = createResponseCache({ cacheDatabase });
-  const cachedProjects = createCachedProjects(cacheDatabase);
-  const recentProjects = await createRecentProjects(cachedProjects);
-  const settings = await createSettingsStore({
-    settings: adapters.settings,
+
+  const { userData, ...userServices } = createUserServices({
+    adapters,
+    database,
+    connectivity,
+    credentialsStore,
     enqueueToast,
+    httpClient,
+    serverClock,
   });
-  const unsubscribe = adapters.connectivity.subscribe(isConnected => {
-    if (isConnected !== connectivity.getState().isConnected) {
-      connectivity.setState({ isConnected });
-      refreshMarketQueries(queryClient);
-    }
+  await userServices.session.restoreUser().catch(async error => {
+    await userData.close();
+    throw error;
+  });
+
+  const { stop: stopMarketServices, ...marketServices } =
+    await createMarketServices({ adapters, httpClient, maxCacheBytes });
+  const { queryClient } = marketServices;
+  const { sync } = userServices;
+
+  const eventStream = createEventStream({
+    ...connection,
+    openSocket: adapters.openSocket,
+    onDatasetChanged: () => refreshMarketQueries(queryClient),
+    onUserDataChanged: sync.requestSync,
+  });
+  const unsubscribe = subscribeToChanges({
+    adapters,
+    connectivity,
+    credentialsStore,
+    eventStream,
+    queryClient,
+    sync,
   });
 
   return {
     adapters,
-    queryClient,
-    marketData: createMarketData({
-      httpClient,
-      responseCache,
-      clock: adapters.clock,
-    }),
-    projectSearch: createProjectSearch({ httpClient, cachedProjects }),
-    recentProjects,
-    stores: { connectivity, settings, toasts },
+    ...marketServices,
+    ...userServices,
+    stores: { connectivity, settings, toasts, userData: userData.store },
     stop: async () => {
       unsubscribe();
-      queryClient.clear();
-      await cacheDatabase.close();
+      eventStream.disconnect();
+      await sync.stop();
+      await Promise.all([stopMarketServices(), userData.close()]);
     },
   };
 };

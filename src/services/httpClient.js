@@ -16,22 +16,24 @@ const isApiResponse = ({ status, text, body }) =>
 
 /**
  * @param {object} options
- * @param {string} options.baseUrl
+ * @param {string} options.apiBaseUrl
  * @param {Function} [options.transport] An axios adapter; the platform's by default.
+ * @param {object} options.serverClock Receives the time of each response.
  * @param {() => string|null} options.getToken
  * @param {() => boolean} options.isConnected
  * @param {(token: string) => Promise<void>} options.onUnauthorized Receives the rejected token.
  */
 export const createHttpClient = ({
-  baseUrl,
+  apiBaseUrl,
   transport,
+  serverClock,
   getToken,
   isConnected,
   onUnauthorized,
 }) => {
   const client = axios.create({
     adapter: transport,
-    baseURL: baseUrl,
+    baseURL: apiBaseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     responseType: 'text',
     transformResponse: text => text,
@@ -50,12 +52,14 @@ export const createHttpClient = ({
     etag,
     signal,
     token = getToken(),
+    isCacheable = false,
   }) => {
     const description = `${method} ${path}`;
     if (!isConnected()) {
       throw new RequestError({ message: `${description}: device is offline` });
     }
 
+    const sentAt = serverClock.getDeviceTime();
     const response = await client
       .request({
         method,
@@ -81,6 +85,11 @@ export const createHttpClient = ({
         message: `${description}: status ${status} without a JSON body`,
       });
     }
+    // An HTTP cache on the way may replay the header of an older response.
+    if (!isCacheable) {
+      const serverTime = response.headers['x-server-time'];
+      serverClock.recordServerTime({ serverTime, sentAt });
+    }
     if (status === 401 && token) {
       await onUnauthorized(token);
     }
@@ -93,11 +102,11 @@ export const createHttpClient = ({
 
   /** Sends a GET that needs no account: after a 401 it repeats as a guest. */
   const readPublicResource = request =>
-    sendRequest(request).catch(error => {
+    sendRequest({ ...request, isCacheable: true }).catch(error => {
       if (error.status !== 401) {
         throw error;
       }
-      return sendRequest({ ...request, token: null });
+      return sendRequest({ ...request, isCacheable: true, token: null });
     });
 
   return { sendRequest, readPublicResource };

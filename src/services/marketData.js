@@ -90,5 +90,11 @@ export const createMarketData = ({ httpClient, responseCache, clock }) => {
     }
   };
 
-  return { loadSnapshot };
+  /** Returns what `loadSnapshot` returns offline, without sending a request. */
+  const readSnapshot = async ({ request, previous }) => ({
+    ...(await readCopy(buildRequestUrl(request), previous)),
+    failure: 'connection',
+  });
+
+  return { loadSnapshot, readSnapshot };
 };

@@ -29,11 +29,18 @@ export const keepPreviousSnapshot = snapshot =>
 
 export const buildMarketQueryOptions = (
   marketData,
-  { path, params, isEnabled = true, keepsPreviousData = false, maxAgeMs = 0 },
+  {
+    path,
+    params,
+    isEnabled = true,
+    isCacheOnly = false,
+    keepsPreviousData = false,
+    maxAgeMs = 0,
+  },
 ) => ({
-  queryKey: ['market', buildRequestUrl({ path, params })],
+  queryKey: ['market', buildRequestUrl({ path, params }), { isCacheOnly }],
   queryFn: ({ client, queryKey, signal }) =>
-    marketData.loadSnapshot({
+    (isCacheOnly ? marketData.readSnapshot : marketData.loadSnapshot)({
       request: { path, params },
       previous: client.getQueryData(queryKey),
       onCopy: copy => client.setQueryData(queryKey, copy, { updatedAt: 0 }),

@@ -1,13 +1,17 @@
 /**
  * Returns `path` with its non-empty `params` in sorted order, so that equal
- * requests have equal URLs. An array value is joined with commas.
+ * requests have equal URLs. An array repeats its parameter.
  */
 export const buildRequestUrl = ({ path, params = {} }) => {
   const query = Object.keys(params)
     .sort()
-    .map(name => [name, String(params[name] ?? '')])
-    .filter(([, value]) => value !== '')
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .flatMap(name =>
+      [params[name]]
+        .flat()
+        .filter(value => (value ?? '') !== '')
+        .map(value => `${name}=${encodeURIComponent(value)}`)
+        .sort(),
+    )
     .join('&');
   return query ? `${path}?${query}` : path;
 };

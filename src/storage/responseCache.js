@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import { MAX_CACHE_BYTES } from '../constants/limits';
 
 const EVICTION_PAGE_SIZE = 16;

@@ -1,0 +1,137 @@
+import {
+  deleteOwnerRows,
+  mergeGuestRows,
+  readOwnerRows,
+} from '../storage/ownerRows';
+import { GUEST_OWNER_ID } from '../storage/userDatabase';
+import { signInFormSchema } from './userDataSchemas';
+
+const buildUser = credentials =>
+  credentials && { id: credentials.userId, email: credentials.email };
+
+export const createSession = ({
+  credentialsStore,
+  httpClient,
+  userData,
+  sync,
+  reports,
+  enqueueToast,
+}) => {
+  const { saveCredentials, clearCredentials } = credentialsStore.getState();
+  const getCredentials = () => credentialsStore.getState().credentials;
+  let isDeletingAccount = false;
+
+  const enterGuestMode = () =>
+    Promise.all([clearCredentials(), userData.switchUser(null)]);
+
+  const sendAuthRequest = async (path, body) =>
+    (await httpClient.sendRequest({ method: 'POST', path, body, token: null }))
+      .body;
+
+  const readMergeOffer = async () => {
+    const guest = await userData.runRead(database =>
+      readOwnerRows(database, GUEST_OWNER_ID),
+    );
+    const countRecords = collection =>
+      guest.rows.filter(row => row.key.collection === collection).length;
+    const offer = {
+      portfolioCount: countRecords('portfolios'),
+      filterCount: countRecords('filters'),
+      reportCount: guest.reports.length,
+      hasPreparedBy:
+        Boolean(guest.preparedBy) && !userData.store.getState().preparedBy,
+    };
+    return Object.values(offer).some(Boolean) ? offer : null;
+  };
+
+  return {
+    restoreUser: () => userData.switchUser(buildUser(getCredentials())),
+
+    /** Emails a code, and resolves to the normalized address. */
+    requestCode: async input => {
+      const { email } = signInFormSchema.validateSync({ email: input });
+      await sendAuthRequest('/auth/request', { email });
+      return email;
+    },
+
+    /**
+     * Signs in. The guest's data stays with the guest unless `mergeGuestData` follows.
+     *
+     * @returns {Promise<{portfolioCount: number, filterCount: number, reportCount: number, hasPreparedBy: boolean}|null>}
+     *   What the guest has to merge, or null if nothing.
+     */
+    verifyCode: async ({ email, code }) => {
+      const credentials = await sendAuthRequest('/auth/verify', {
+        email,
+        code,
+      });
+      await saveCredentials(credentials);
+      await userData.switchUser(buildUser(credentials));
+      return readMergeOffer();
+    },
+
+    mergeGuestData: async () => {
+      const ownerId = userData.getOwnerId();
+      if (ownerId !== GUEST_OWNER_ID) {
+        await userData.runWrite(database => mergeGuestRows(database, ownerId));
+        sync.requestSync();
+      }
+    },
+
+    /** Tries to send the queued writes, and resolves to the number that remain. */
+    flushChanges: async () => {
+      const getSyncStatus = () => userData.store.getState().syncStatus;
+      if (getSyncStatus().waitingCount > 0) {
+        await sync.requestSync();
+      }
+      const { waitingCount, failedChanges } = getSyncStatus();
+      return waitingCount + failedChanges.length;
+    },
+
+    /** Queued writes wait for this user's next sign-in unless `discardsChanges` is set. */
+    signOut: async ({ discardsChanges = false } = {}) => {
+      const token = getCredentials()?.token;
+      if (!token) {
+        return;
+      }
+      if (discardsChanges) {
+        await sync.discardAllChanges();
+      }
+      const guestModeEntered = enterGuestMode();
+      // Signing out works offline; the erased token then expires unrevoked.
+      httpClient
+        .sendRequest({ method: 'POST', path: '/auth/sign-out', token })
+        .catch(() => {});
+      await guestModeEntered;
+    },
+
+    /** Deletes the account on the server, then its rows and files on this device. */
+    deleteAccount: async () => {
+      const { userId } = getCredentials();
+      isDeletingAccount = true;
+      try {
+        await httpClient.sendRequest({ method: 'DELETE', path: '/account' });
+        await enterGuestMode();
+      } finally {
+        isDeletingAccount = false;
+      }
+      await reports.removeOwnerFiles(userId);
+      await userData.runWrite(database => deleteOwnerRows(database, userId));
+    },
+
+    /** Enters guest mode if the server rejected the current token. Never rejects. */
+    handleRejectedToken: async token => {
+      if (token !== getCredentials()?.token) {
+        return;
+      }
+      if (!isDeletingAccount) {
+        enqueueToast(
+          "You've been signed out. Sign in again to see your portfolios.",
+          'notice',
+        );
+      }
+      // A token that stays in the keychain is rejected again at the next start.
+      await enterGuestMode().catch(() => {});
+    },
+  };
+};
