@@ -17,7 +17,7 @@ export const embedReportFonts = async (html, readFontBase64) => {
   const rules = await Promise.all(
     Object.entries(FONT_WEIGHTS).map(async ([fontFileName, weight]) => {
       const source = `data:font/ttf;base64,${await readFontBase64(fontFileName)}`;
-      return `@font-face{font-family:Inter;font-weight:${weight};src:url(${source})}`;
+      return `@font-face{font-family:Inter;font-weight:${weight};font-display:swap;src:url(${source})}`;
     }),
   );
   return html.replace('</head>', `<style>${rules.join('')}</style></head>`);
