@@ -1,6 +1,8 @@
 """ASGI entry point: `uvicorn storeyline.main:app`."""
 
 from storeyline.application import create_app
+from storeyline.logs import configure_logging
 from storeyline.settings import ApiSettings
 
+configure_logging()
 app = create_app(ApiSettings())

@@ -1,11 +1,24 @@
 """Base classes for request and response bodies."""
 
+import re
 from typing import Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT")
+
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+
+
+def check_storable_text(value: object) -> object:
+    if isinstance(value, str) and UNSTORABLE_CHARACTER.search(value):
+        raise ValueError("must not contain a NUL character or a lone surrogate")
+    return value
+
+
+# Annotates each free-text field of a request body, after the field's constraints.
+STORABLE_TEXT = BeforeValidator(check_storable_text)
 
 
 class ApiModel(BaseModel):
@@ -24,3 +37,7 @@ class ItemList(ApiModel, Generic[ItemT]):
 class ErrorBody(ApiModel):
     code: str
     detail: str
+    # Present with the code "rate_limited".
+    retry_after_seconds: int | None = None
+    # Present with the code "clock_skew".
+    server_time: str | None = None

@@ -44,6 +44,8 @@ class ApiSettings(WorkerSettings):
     jwt_secret: LongSecret
     smtp_url: SmtpUrl = Field(repr=False)
     mail_from: str = Field(pattern=r"^[^\r\n]+@[^\r\n]+$")
+    # Uvicorn reads the same variable: the proxies whose X-Forwarded-For header is trusted.
+    forwarded_allow_ips: str | None = None
 
     @model_validator(mode="after")
     def check_smtp_credentials(self) -> Self:

@@ -82,7 +82,7 @@ def settings(database_url):
 @pytest.fixture
 def app(settings, session_factory):
     app = create_app(settings)
-    app.state.session_factory = session_factory
+    app.state.session_factory = app.state.snapshot_session_factory = session_factory
     return app
 
 

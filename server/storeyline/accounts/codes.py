@@ -8,7 +8,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import BigInteger, delete, func, literal, select, update
+from sqlalchemy import BigInteger, func, literal, select, update
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from storeyline.accounts.models import SignInCode
@@ -87,13 +87,16 @@ def issue_code(
     return IssuedCode(id=row.id, code=code)
 
 
-def discard_untried_code(session: Session, *, code_id: UUID) -> None:
-    """Remove an undelivered code, so that a mail outage does not use up the rate limits.
+def cancel_code(session: Session, *, code_id: UUID) -> None:
+    """Detach an undelivered code from its address, so that a mail outage locks nobody out.
 
-    A code with attempts keeps its row: removing it would lift the limit on guesses.
+    The row still counts against the client's limit. A code with attempts is left alone:
+    detaching it would lift the limit on guesses per address.
     """
     session.execute(
-        delete(SignInCode).where(SignInCode.id == code_id, SignInCode.attempt_count == 0)
+        update(SignInCode)
+        .where(SignInCode.id == code_id, SignInCode.attempt_count == 0)
+        .values(email_hash=b"", is_active=False)
     )
 
 
