@@ -1,6 +1,7 @@
+import { PERIOD_MONTHS_OPTIONS } from '../constants/limits';
 import { SegmentedControl } from './SegmentedControl';
 
-const PERIOD_OPTIONS = [12, 24, 60].map(monthCount => ({
+const PERIOD_OPTIONS = PERIOD_MONTHS_OPTIONS.map(monthCount => ({
   value: monthCount,
   label: `${monthCount} months`,
   shortLabel: String(monthCount),

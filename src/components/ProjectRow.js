@@ -1,9 +1,6 @@
 import { describeProject } from '../domain/labels';
 import { ListRow } from './ListRow';
 
-export const getProjectIcon = project =>
-  project.type === 'landed' ? 'home-outline' : 'office-building-outline';
-
 /** A project in a list. Other props go to ListRow. */
 export const ProjectRow = ({ project, ...props }) => (
   <ListRow title={project.name} detail={describeProject(project)} {...props} />

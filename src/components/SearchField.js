@@ -1,7 +1,6 @@
+import { MAX_SEARCH_LENGTH } from '../constants/limits';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
-
-const MAX_SEARCH_LENGTH = 100;
 
 /** A search box with a clear button. `label` is also its placeholder. */
 export const SearchField = ({ label, value, onChangeText, ...props }) => (

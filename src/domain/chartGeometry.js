@@ -8,6 +8,8 @@ const TICK_GAP = 10;
 const Y_TICK_SPACING = 56;
 const X_TICK_SPACING = 56;
 const DOT_RADIUS = 2.8;
+const SPARSE_DOT_RADIUS = 4;
+const MAX_SPARSE_DOT_COUNT = 60;
 
 const hasValue = point => point.y !== null;
 
@@ -86,14 +88,24 @@ export const buildLineChartGeometry = ({
       ),
     )
     .range([left + TICK_GAP, right - DOT_RADIUS]);
+  const projectedDots = projectPoints(dots, xScale, yScale);
+  const isSparse = dots.length <= MAX_SPARSE_DOT_COUNT;
 
   return {
     plot: { left, right, top: MARGIN.top, bottom },
     xTicks: buildXTicks(xScale, formatX),
     yTicks,
-    dotsPath: dots
-      .map(dot => buildCirclePath(xScale(dot.x), yScale(dot.y), DOT_RADIUS))
+    dots: projectedDots,
+    dotsPath: projectedDots
+      .map(dot =>
+        buildCirclePath(
+          dot.left,
+          dot.top,
+          isSparse ? SPARSE_DOT_RADIUS : DOT_RADIUS,
+        ),
+      )
       .join(''),
+    dotOpacity: isSparse ? 0.7 : 0.32,
     lines: series
       .map(item => ({
         ...item,

@@ -104,3 +104,6 @@ export const describeUnpricedSale = sale => {
     'Area unclear'
   );
 };
+
+export const getProjectIcon = project =>
+  project.type === 'landed' ? 'home-outline' : 'office-building-outline';

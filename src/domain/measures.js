@@ -11,7 +11,7 @@ import {
   formatSignedPercent,
 } from './format';
 
-const MIN_RECORD_COUNT = 3;
+export const MIN_RECORD_COUNT = 3;
 const GAIN_WINDOW_MONTHS = 6;
 
 const shiftMonth = (month, monthCount) =>

@@ -15,19 +15,29 @@ const MARKER_SIZE = 14;
 // Horizontal distance selects the date; vertical distance only chooses among the series.
 const HORIZONTAL_WEIGHT = 20;
 
-const findNearestPoint = (lines, touch) =>
-  least(
-    lines.flatMap(line => line.points.map(point => ({ line, point }))),
+const listSelectablePoints = ({ lines, dots }) =>
+  lines.length > 0
+    ? lines.flatMap(line => line.points.map(point => ({ line, point })))
+    : dots.map(point => ({ point }));
+
+const findNearestPoint = (geometry, touch) => {
+  const weight = geometry.lines.length > 0 ? HORIZONTAL_WEIGHT : 1;
+  return least(
+    listSelectablePoints(geometry),
     ({ point }) =>
-      Math.abs(point.left - touch.x) * HORIZONTAL_WEIGHT +
-      Math.abs(point.top - touch.y),
+      Math.abs(point.left - touch.x) * weight + Math.abs(point.top - touch.y),
   );
+};
 
 const Plot = memo(({ geometry, size }) => (
   <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
     <ChartAxes {...geometry} />
     {geometry.dotsPath !== '' && (
-      <Path d={geometry.dotsPath} fill={palette.brand} fillOpacity={0.32} />
+      <Path
+        d={geometry.dotsPath}
+        fill={palette.brand}
+        fillOpacity={geometry.dotOpacity}
+      />
     )}
     {geometry.lines.map(line => (
       <ChartLine key={line.key} line={line} />
@@ -49,7 +59,7 @@ const Cursor = ({ plot, line, point }) => (
         {
           left: point.left - MARKER_SIZE / 2,
           top: point.top - MARKER_SIZE / 2,
-          borderColor: line.color,
+          borderColor: line?.color ?? palette.action,
         },
       ]}
     />
@@ -60,8 +70,9 @@ const Cursor = ({ plot, line, point }) => (
  * Lines over an optional scatter of `dots`, with a value on touch or drag. `style` gives the height.
  *
  * A series is `{key, color, points: [{x, y}], isFilled?, isDashed?, isDimmed?}`.
- * `describePoint(point, series)` returns the tooltip's `{title, detail}`, and `summary` is the text
- * for screen readers. Keep `series`, `dots` and the formatters referentially stable.
+ * `describePoint(point, series)` returns the tooltip's `{title, detail}`; without lines, it
+ * describes the dots. `summary` is the text for screen readers.
+ * Keep `series`, `dots` and the formatters referentially stable.
  */
 export const LineChart = ({
   series,
@@ -80,8 +91,7 @@ export const LineChart = ({
       buildLineChartGeometry({ series, dots, formatY, formatX, ...size }),
     [series, dots, formatY, formatX, size],
   );
-  const selection =
-    geometry && touch && findNearestPoint(geometry.lines, touch);
+  const selection = geometry && touch && findNearestPoint(geometry, touch);
 
   return (
     <View

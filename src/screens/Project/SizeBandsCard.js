@@ -1,0 +1,113 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { StaticTable } from '../../components/DataTable';
+import { EmptyState } from '../../components/EmptyState';
+import { TwoLineCell } from '../../components/TableRows';
+import { spacing } from '../../constants/tokens';
+import {
+  formatAreaBand,
+  formatCompactSgd,
+  formatCount,
+  formatNumber,
+  formatPriceRate,
+  formatSgd,
+} from '../../domain/format';
+import { getAreaUnitLabel } from '../../domain/units';
+import { useLayout } from '../../hooks/useLayout';
+import { useUnit } from '../../hooks/useUnit';
+
+const formatPriceRange = ({ minPrice, maxPrice }) =>
+  [...new Set([minPrice, maxPrice].map(formatCompactSgd))].join(' to ');
+
+const buildColumns = (unit, isPhone) => {
+  const size = {
+    key: 'size',
+    title: `Size (${getAreaUnitLabel(unit)})`,
+    renderCell: band => (
+      <TwoLineCell
+        title={formatAreaBand(band, unit)}
+        detail={isPhone && formatCount(band.saleCount, 'sale')}
+      />
+    ),
+  };
+  const price = {
+    key: 'price',
+    title: 'Median price',
+    align: 'right',
+    flex: isPhone ? 1.4 : 1,
+    renderCell: band => (
+      <TwoLineCell
+        title={formatSgd(band.medianPrice)}
+        detail={isPhone && formatPriceRange(band)}
+        align="right"
+        isStrong={false}
+      />
+    ),
+  };
+  const rate = {
+    key: 'rate',
+    title: unit,
+    align: 'right',
+    flex: 0.75,
+    isStrong: true,
+    renderCell: band => formatPriceRate(band.medianPsf, unit),
+  };
+  if (isPhone) {
+    return [size, price, rate];
+  }
+  return [
+    size,
+    {
+      key: 'count',
+      title: 'Sales',
+      align: 'right',
+      flex: 0.5,
+      renderCell: band => formatNumber(band.saleCount),
+    },
+    {
+      key: 'range',
+      title: 'Lowest to highest',
+      align: 'right',
+      flex: 1.6,
+      renderCell: formatPriceRange,
+    },
+    price,
+    rate,
+  ];
+};
+
+export const SizeBandsCard = ({ project, sizeBands, periodMonths }) => {
+  const unit = useUnit();
+  const { isPhone } = useLayout();
+  return (
+    <Card
+      isFlush
+      title={
+        project.areaBasis === 'land'
+          ? 'Prices by land size'
+          : 'Prices by unit size'
+      }
+      subtitle={`Sales in the last ${periodMonths} months`}
+      style={styles.card}
+    >
+      {sizeBands.length > 0 ? (
+        <StaticTable columns={buildColumns(unit, isPhone)} rows={sizeBands} />
+      ) : (
+        <EmptyState
+          icon="tag-off-outline"
+          title="No sales in this period"
+          message={
+            periodMonths < 60
+              ? 'Choose a longer period to look further back.'
+              : 'The Rentals tab may still show what it rents for.'
+          }
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+});

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { MetricTileGrid } from '../../components/MetricTile';
+import { RequestState } from '../../components/RequestState';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { formatCount, formatSgd } from '../../domain/format';
+import { findPeriodBreakdown } from '../../domain/projectFacts';
+import { MeasureTile } from './MeasureTile';
+import { NearbyCards } from './NearbyCards';
+import { SizeBandsCard } from './SizeBandsCard';
+
+const LikeForLikeCard = props => (
+  <Card
+    title="Like for like"
+    subtitle="The same measures, comparing similar homes only"
+  >
+    <MetricTileGrid>
+      <MeasureTile
+        {...props}
+        measureKey="adjustedGain"
+        detail="same size and floor"
+      />
+      <MeasureTile
+        {...props}
+        measureKey="matchedYield"
+        detail={`same sizes · ${formatCount(props.metrics.matchedSaleCount, 'sale')}`}
+      />
+      <MeasureTile
+        {...props}
+        measureKey="vsNearby"
+        detail="resales of similar age and tenure"
+      />
+    </MetricTileGrid>
+  </Card>
+);
+
+const CalculatorsLink = ({ project, metrics }) => {
+  const navigation = useNavigation();
+  const openCalculators = () =>
+    navigation.navigate('Calculators', {
+      projectName: project.name,
+      price: Math.round(metrics.medianPrice),
+      monthlyRent:
+        metrics.yieldPct === null
+          ? undefined
+          : Math.round(
+              (metrics.medianPrice *
+                (metrics.matchedYieldPct ?? metrics.yieldPct)) /
+                100 /
+                12,
+            ),
+    });
+  return (
+    <Card>
+      <ListRow
+        icon="calculator-variant-outline"
+        title="Work out the costs"
+        detail={`Mortgage, duties and yield on the median price of ${formatSgd(metrics.medianPrice)}`}
+        onPress={openCalculators}
+      />
+    </Card>
+  );
+};
+
+export const SummaryTab = ({
+  project,
+  resources,
+  periodMonths,
+  metrics,
+  leadingContent,
+}) => {
+  const hasPrice = Boolean(metrics?.medianPrice);
+  return (
+    <ScrollColumn>
+      {leadingContent}
+      <RequestState query={resources.breakdown}>
+        {breakdown => (
+          <SizeBandsCard
+            project={project}
+            sizeBands={findPeriodBreakdown(breakdown, periodMonths).sizeBands}
+            periodMonths={periodMonths}
+          />
+        )}
+      </RequestState>
+      {hasPrice && project.areaBasis !== 'land' && (
+        <LikeForLikeCard project={project} metrics={metrics} />
+      )}
+      {hasPrice && <CalculatorsLink project={project} metrics={metrics} />}
+      <RequestState query={resources.nearby}>
+        {nearby => <NearbyCards project={project} nearby={nearby} />}
+      </RequestState>
+    </ScrollColumn>
+  );
+};

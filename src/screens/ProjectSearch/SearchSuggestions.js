@@ -1,0 +1,64 @@
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { ProjectRow } from '../../components/ProjectRow';
+import { RequestState } from '../../components/RequestState';
+import { spacing } from '../../constants/tokens';
+import {
+  describeProject,
+  getProjectIcon,
+  joinParts,
+} from '../../domain/labels';
+import { useOpenProject } from '../../hooks/useOpenProject';
+import { useProjectSearch } from '../../hooks/useProjectSearch';
+
+export const SearchSuggestions = ({ searchText }) => {
+  const query = useProjectSearch(searchText);
+  const openProject = useOpenProject();
+
+  const handlePress = project => {
+    Keyboard.dismiss();
+    openProject(project);
+  };
+
+  const renderProjects = ({ items }) =>
+    items.length === 0 ? (
+      <EmptyState
+        icon="magnify-close"
+        title="No matching projects"
+        message="Try part of the name, a street, or the first two digits of the postal code."
+      />
+    ) : (
+      items.map((project, index) => (
+        <ProjectRow
+          key={index}
+          project={project}
+          icon={getProjectIcon(project)}
+          detail={joinParts([project.street, describeProject(project)])}
+          hasDivider={index > 0}
+          testID="suggestion"
+          onPress={() => handlePress(project)}
+        />
+      ))
+    );
+
+  return (
+    <>
+      {query.data?.isFromCache && (
+        <NoticeBanner
+          icon="cloud-off-outline"
+          title="Showing only projects saved on this device"
+        />
+      )}
+      <Card style={styles.card}>
+        <RequestState query={query}>{renderProjects}</RequestState>
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.sm },
+});
