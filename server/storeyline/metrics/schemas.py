@@ -1,7 +1,12 @@
 """Response bodies for a project's measures. A measure on fewer than 3 records is null."""
 
+import datetime
+from typing import Literal
+
 from pydantic import Field
 
+from storeyline.gazetteer.schemas import NearbyPlace
+from storeyline.projects.schemas import ProjectResponse
 from storeyline.schemas import ApiModel
 
 
@@ -40,8 +45,8 @@ class Deal(ApiModel):
     """A completed sale of the last 6 months at least 15% below the project's median psf."""
 
     transaction_id: str
-    date: str
-    date_precision: str
+    date: datetime.date
+    date_precision: Literal["month", "day"]
     price: int
     area_sqft: float
     psf: float
@@ -60,11 +65,14 @@ class QuarterlyPsf(ApiModel):
     sale_count: int
 
 
-class QuarterlyRent(ApiModel):
-    quarter: str
+class RentMedians(ApiModel):
+    rental_count: int
     median_rent: int | None
     median_rent_psf: float | None
-    rental_count: int
+
+
+class QuarterlyRent(RentMedians):
+    quarter: str
 
 
 class SizeBand(ApiModel):
@@ -77,11 +85,8 @@ class SizeBand(ApiModel):
     max_price: int
 
 
-class BedroomRent(ApiModel):
+class BedroomRent(RentMedians):
     bedrooms: int | None = Field(description="Null groups the leases that state no count.")
-    rental_count: int
-    median_rent: int | None
-    median_rent_psf: float | None
 
 
 class PeriodBreakdown(ApiModel):
@@ -94,3 +99,15 @@ class BreakdownResponse(ApiModel):
     quarterly_psf: list[QuarterlyPsf] = Field(description="Quarters with a sale, oldest first.")
     quarterly_rent: list[QuarterlyRent] = Field(description="Quarters with a lease, oldest first.")
     periods: list[PeriodBreakdown]
+
+
+class ComparableProject(ApiModel):
+    project: ProjectResponse
+    metrics: ProjectMetricsResponse
+    distance_km: float
+
+
+class NearbyResponse(ApiModel):
+    stations: list[NearbyPlace]
+    schools: list[NearbyPlace]
+    comparables: list[ComparableProject]

@@ -4,6 +4,7 @@ from typing import Literal
 
 from sqlalchemy import ColumnElement
 
+from storeyline.metrics.models import ProjectMetrics
 from storeyline.projects.models import Project, PropertyType, Segment, TenureClass
 
 TypeFilter = Literal["condo", "apartment", "ec", "landed", "nonLanded"]
@@ -15,18 +16,24 @@ def list_property_types(type_filter: TypeFilter) -> tuple[PropertyType, ...]:
     return NON_LANDED_TYPES if type_filter == "nonLanded" else (type_filter,)
 
 
+def get_type_group(property_type: PropertyType) -> TypeFilter:
+    """Return the filter for the types that a buyer compares with `property_type`."""
+    return "nonLanded" if property_type in NON_LANDED_TYPES else property_type
+
+
 def build_project_conditions(
+    model: type[Project] | type[ProjectMetrics] = Project,
     *,
     segment: Segment | None = None,
     type_filter: TypeFilter | None = None,
     tenure: TenureClass | None = None,
 ) -> list[ColumnElement[bool]]:
-    """Return conditions on Project; a filter that is None matches every project."""
+    """Return conditions on `model`; a filter that is None matches every project."""
     conditions = []
     if segment is not None:
-        conditions.append(Project.segment == segment)
+        conditions.append(model.segment == segment)
     if type_filter is not None:
-        conditions.append(Project.type.in_(list_property_types(type_filter)))
+        conditions.append(model.type.in_(list_property_types(type_filter)))
     if tenure is not None:
-        conditions.append(Project.tenure_class == tenure)
+        conditions.append(model.tenure_class == tenure)
     return conditions
