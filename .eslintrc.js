@@ -147,7 +147,7 @@ module.exports = {
       env: { jest: true, node: true },
     },
     {
-      files: ['dev/**', 'e2e/**', '*.config.js'],
+      files: ['benchmarks/**', 'dev/**', 'e2e/**', '*.config.js'],
       env: { browser: true, node: true },
     },
     {
