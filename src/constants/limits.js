@@ -1,5 +1,5 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
-export const MAX_CACHE_BYTES = 200 * 1000 * 1000;
+export const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;

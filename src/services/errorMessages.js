@@ -50,7 +50,9 @@ export const describeError = error => {
   return MESSAGES_BY_CODE[error.code] ?? "That didn't work. Try again.";
 };
 
-/** Explains the `reason` of a failed change in the sync status. */
-export const describeSyncFailure = reason =>
-  SYNC_FAILURE_MESSAGES[reason] ??
-  "Your account didn't accept this change. Edit it again, or discard it.";
+/** Explains one of the sync status's `failedChanges`. */
+export const describeSyncFailure = ({ reason, isDeletion }) =>
+  isDeletion
+    ? "This couldn't be deleted from your account. Discard the change, then delete it again."
+    : (SYNC_FAILURE_MESSAGES[reason] ??
+      "Your account didn't accept this change. Edit it again, or discard it.");

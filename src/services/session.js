@@ -78,16 +78,6 @@ export const createSession = ({
       }
     },
 
-    /** Tries to send the queued writes, and resolves to the number that remain. */
-    flushChanges: async () => {
-      const getSyncStatus = () => userData.store.getState().syncStatus;
-      if (getSyncStatus().waitingCount > 0) {
-        await sync.requestSync();
-      }
-      const { waitingCount, failedChanges } = getSyncStatus();
-      return waitingCount + failedChanges.length;
-    },
-
     /** Queued writes wait for this user's next sign-in unless `discardsChanges` is set. */
     signOut: async ({ discardsChanges = false } = {}) => {
       const token = getCredentials()?.token;
