@@ -66,7 +66,7 @@ class Transaction(Base):
     price: Mapped[int] = mapped_column(BigInteger)
     nett_price: Mapped[int | None] = mapped_column(BigInteger)
     psf: Mapped[float] = mapped_column(
-        Computed(f"coalesce(nett_price, price) / (area_sqm * {SQFT_PER_SQM})")
+        Computed(f"coalesce(nett_price, price) / (area_sqm * {SQFT_PER_SQM})", persisted=True)
     )
     # Basement floors are negative (B1 is -1). An exact floor has floor_from == floor_to.
     floor_from: Mapped[int | None] = mapped_column(SmallInteger)
@@ -76,6 +76,16 @@ class Transaction(Base):
     sale_type: Mapped[SaleType] = mapped_column(Text)
     unit_count: Mapped[int]
     area_basis: Mapped[AreaBasis | None] = mapped_column(Text)
+    # As the source states them for this sale. The import derives the project's values from
+    # these, and filters use the project's.
+    property_type: Mapped[PropertyType | None] = mapped_column(Text)
+    district: Mapped[int | None] = mapped_column(SmallInteger)
+    segment: Mapped[Segment | None] = mapped_column(Text)
+    tenure: Mapped[str | None] = mapped_column(Text)
+    street: Mapped[str | None] = mapped_column(Text)
+    completion_year: Mapped[int | None] = mapped_column(SmallInteger)
+    # The number of times the source repeated this sale, together with the rest of its entry.
+    repeat_divisor: Mapped[int] = mapped_column(server_default="1")
 
 
 class RentalContract(Base):

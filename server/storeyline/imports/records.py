@@ -1,0 +1,110 @@
+"""Sales and rental contracts as tuples, and their bulk reads and writes."""
+
+from collections.abc import Iterable, Sequence
+from datetime import date
+from typing import Any, NamedTuple, TypeVar, cast
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import ARRAY, BigInteger, ColumnElement, Text, any_, delete, literal, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from storeyline.database import Base
+from storeyline.projects.models import Listing, RentalContract, Transaction
+
+
+class Sale(NamedTuple):
+    project_id: str
+    month: date
+    price: int
+    area_sqm: float
+    nett_price: int | None
+    sale_type: str
+    unit_count: int
+    area_basis: str | None
+    property_type: str | None
+    district: int | None
+    tenure: str | None
+    street: str | None
+    segment: str | None
+    floor_from: int | None
+    floor_to: int | None
+    repeat_divisor: int = 1
+    day: int | None = None
+    block: str | None = None
+    stack: str | None = None
+    completion_year: int | None = None
+    # None until the record is stored. In every record type, `id` is the last field.
+    id: int | None = None
+
+
+class Rental(NamedTuple):
+    project_id: str
+    month: date
+    monthly_rent: int
+    area_from_sqft: int | None
+    area_to_sqft: int | None
+    bedrooms: int | None
+    id: int | None = None
+
+
+class Offer(NamedTuple):
+    """A row of the listings table."""
+
+    project_id: str
+    asking_price: int
+    area_sqft: float
+    bedrooms: int | None
+    posted_at: date
+    id: int | None = None
+
+
+RecordT = TypeVar("RecordT", Sale, Rental, Offer)
+
+_MODELS: dict[type, type[Transaction | RentalContract | Listing]] = {
+    Sale: Transaction,
+    Rental: RentalContract,
+    Offer: Listing,
+}
+
+
+def match_any(column: InstrumentedAttribute[str], values: Iterable[str]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, with one bound parameter however many values there are."""
+    return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def load_records(
+    session: Session, record_type: type[RecordT], *conditions: ColumnElement[bool]
+) -> list[RecordT]:
+    model = _MODELS[record_type]
+    columns = [getattr(model, name) for name in record_type._fields]
+    rows = session.connection().execute(select(*columns).where(*conditions).order_by(model.id))
+    return list(map(record_type._make, rows.all()))
+
+
+def write_records(
+    session: Session,
+    record_type: type[RecordT],
+    *,
+    deleted: Sequence[RecordT],
+    inserted: Sequence[RecordT],
+) -> None:
+    model = _MODELS[record_type]
+    if deleted:
+        ids = literal([record.id for record in deleted], ARRAY(BigInteger))
+        session.connection().execute(delete(model).where(model.id == any_(ids)))
+    if inserted:
+        copy_rows(session, model, record_type._fields[:-1], (record[:-1] for record in inserted))
+
+
+def copy_rows(
+    session: Session, model: type[Base], column_names: Sequence[str], rows: Iterable[Sequence[Any]]
+) -> None:
+    """Insert `rows` with COPY, in the session's transaction."""
+    connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, column_names))
+    )
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            copy.write_row(row)

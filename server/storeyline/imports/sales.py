@@ -1,0 +1,151 @@
+"""Loads sales snapshots, e-service downloads and REALIS files."""
+
+from collections.abc import Hashable, Sequence
+
+from sqlalchemy import ColumnElement
+
+from storeyline.imports import snapshots
+from storeyline.imports.context import ImportContext
+from storeyline.imports.identities import assign_projects, find_incomplete_projects
+from storeyline.imports.layouts import REALIS_CSV
+from storeyline.imports.matching import ChangeSet, Comparison
+from storeyline.imports.records import Sale, load_records, match_any
+from storeyline.imports.renames import resolve_renames
+from storeyline.imports.sale_rows import (
+    build_sales,
+    copy_unit_details,
+    drop_repeated_rows,
+    expand_composite_columns,
+    get_floor_band,
+    get_sale_key,
+    has_unit_details,
+)
+from storeyline.imports.schemas import FileSummary
+from storeyline.imports.snapshots import Authority, DistrictMonth
+from storeyline.imports.tables import Table
+from storeyline.projects.models import Transaction
+
+_FIRST_FLOOR_FIELD = Sale._fields.index("floor_from")
+
+
+def load_sales_snapshot(context: ImportContext, table: Table, summary: FileSummary) -> None:
+    expand_composite_columns(table)
+    last_month = max(table.columns["month"])
+    project_ids = assign_projects(context.registry, table, snapshot_month=last_month)
+    sales = drop_repeated_rows(build_sales(table, project_ids), table.entry_indexes)
+    summary.repeated_count = len(project_ids) - len(sales)
+    if summary.repeated_count:
+        summary.notes.append(
+            f"Dropped {summary.repeated_count:,} rows of entries in which every row is repeated."
+        )
+
+    snapshot = snapshots.describe_snapshot(sales)
+    newer = snapshots.list_newer_snapshots(snapshot, snapshots.load_snapshots(context.session))
+    if newer:
+        summary.notes.append(
+            "This snapshot is older than one already imported, so it only supplies earlier months."
+        )
+    stored = _load_stored_sales(context, sales)
+    sales = resolve_renames(context, stored, sales, summary, adopts_names=not newer)
+    authority = snapshots.assign_authority(snapshot, newer)
+    incomplete_projects = find_incomplete_projects(context.registry, table)
+    changes = _compare_snapshot(stored, sales, authority)
+    changes.removed = [
+        sale for sale in changes.removed if sale.project_id not in incomplete_projects
+    ]
+    if not context.options.allow_removals:
+        scope = [s for s in stored if authority.get((s.district, s.month)) is Authority.REPLACE]
+        changes.check_removals(summary.name, len(scope))
+    changes.write_changes(context.session, summary)
+    snapshots.save_snapshot(context.session, snapshot)
+
+
+def load_sales_download(context: ImportContext, table: Table, summary: FileSummary) -> None:
+    """Add the sales of a filtered download, outside the months that a snapshot completes."""
+    expand_composite_columns(table)
+    sales = build_sales(table, assign_projects(context.registry, table))
+    stored = _load_stored_sales(context, sales)
+    sales = resolve_renames(context, stored, sales, summary, adopts_names=False)
+    changes = ChangeSet(Sale)
+    comparison = Comparison(stored, sales)
+    if table.layout is REALIS_CSV:
+        _pair_unit_records(comparison, changes)
+    else:
+        changes.already_stored_count = len(comparison.take_pairs(get_sale_key))
+
+    complete = snapshots.list_complete_months(snapshots.load_snapshots(context.session))
+    changes.added = [s for s in comparison.incoming if (s.district, s.month) not in complete]
+    changes.skipped_count = len(comparison.incoming) - len(changes.added)
+    if changes.skipped_count:
+        summary.notes.append(
+            f"Skipped {changes.skipped_count:,} unmatched rows in months that a snapshot covers."
+        )
+    changes.write_changes(context.session, summary)
+
+
+def _load_stored_sales(context: ImportContext, sales: Sequence[Sale]) -> list[Sale]:
+    """Load the sales in the months of `sales` that share a district or a project with them."""
+    months = {sale.month for sale in sales}
+    is_related: ColumnElement[bool] = Transaction.district.in_(
+        {sale.district for sale in sales}
+    ) | match_any(Transaction.project_id, {sale.project_id for sale in sales})
+    stored = load_records(
+        context.session, Sale, Transaction.month.between(min(months), max(months)), is_related
+    )
+    # Among identical sales, those with unit details are paired first and so are not removed.
+    return sorted(stored, key=lambda sale: not has_unit_details(sale))
+
+
+def _get_published_fields(sale: Sale) -> Hashable:
+    return sale[:_FIRST_FLOOR_FIELD], get_floor_band(sale)
+
+
+def _compare_snapshot(
+    stored: Sequence[Sale], sales: Sequence[Sale], authority: dict[DistrictMonth, Authority]
+) -> ChangeSet[Sale]:
+    def get_authority(sale: Sale) -> Authority:
+        return authority.get((sale.district, sale.month), Authority.SKIP)
+
+    changes = ChangeSet(Sale)
+    comparison = Comparison(stored, sales)
+    changes.already_stored_count = len(comparison.take_pairs(_get_published_fields))
+    for stored_sale, sale in comparison.take_pairs(get_sale_key):
+        if get_authority(sale) is Authority.REPLACE:
+            changes.replaced.append((stored_sale, copy_unit_details(sale, stored_sale)))
+        else:
+            changes.already_stored_count += 1
+
+    changes.added = [sale for sale in comparison.incoming if get_authority(sale) is Authority.ADD]
+    revisions = Comparison(
+        (sale for sale in comparison.stored if get_authority(sale) is Authority.REPLACE),
+        (sale for sale in comparison.incoming if get_authority(sale) is Authority.REPLACE),
+    )
+    changes.skipped_count = len(comparison.incoming) - len(changes.added) - len(revisions.incoming)
+    # A revision changes the price, or else the area or floor. Such a pair may also be two
+    # different units, so the replacement does not inherit unit details.
+    changes.replaced += revisions.take_pairs(
+        lambda sale: (sale.project_id, sale.month, sale.area_sqm, get_floor_band(sale))
+    )
+    changes.replaced += revisions.take_pairs(lambda sale: (sale.project_id, sale.month, sale.price))
+    changes.added += revisions.incoming
+    changes.removed = revisions.stored
+    return changes
+
+
+def _pair_unit_records(comparison: Comparison[Sale], changes: ChangeSet[Sale]) -> None:
+    """Pair REALIS rows with the same unit first, then with sales that have no unit yet."""
+
+    def get_unit_key(sale: Sale) -> Hashable:
+        return get_sale_key(sale), sale.block, sale.floor_from, sale.stack
+
+    pairs = comparison.take_pairs(lambda sale: (get_unit_key(sale), sale.day))
+    pairs += comparison.take_pairs(get_unit_key)
+    comparison.stored = [sale for sale in comparison.stored if not has_unit_details(sale)]
+    pairs += comparison.take_pairs(get_sale_key)
+    for stored_sale, sale in pairs:
+        year = sale.completion_year or stored_sale.completion_year
+        detailed_sale = copy_unit_details(stored_sale, sale._replace(completion_year=year))
+        if detailed_sale == stored_sale:
+            changes.already_stored_count += 1
+        else:
+            changes.replaced.append((stored_sale, detailed_sale))
