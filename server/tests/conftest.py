@@ -3,18 +3,17 @@
 import os
 import secrets
 from contextlib import contextmanager
-from pathlib import Path
 
 import pytest
+from aiosmtpd.controller import Controller
 from alembic import command
-from alembic.config import Config
 from fastapi.testclient import TestClient
 from sqlalchemy import event, make_url, text
 from sqlalchemy.orm import sessionmaker
 
 from storeyline.application import create_app
 from storeyline.database import create_database_engine
-from tests.support import build_settings
+from tests.support import TIMEOUT_SECONDS, Mailbox, build_alembic_config, build_settings, sign_in
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
 
@@ -31,9 +30,7 @@ def create_migrated_database():
     with server.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text(f"CREATE DATABASE {name}"))
         try:
-            config = Config(Path(__file__).parents[1] / "alembic.ini")
-            config.attributes["database_url"] = url
-            command.upgrade(config, "head")
+            command.upgrade(build_alembic_config(url), "head")
             yield url
         finally:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
@@ -74,9 +71,26 @@ def session(session_factory):
         yield session
 
 
+@pytest.fixture(scope="session")
+def running_mailbox():
+    mailbox = Mailbox()
+    controller = Controller(mailbox, "127.0.0.1", mailbox.port, ready_timeout=TIMEOUT_SECONDS)
+    controller.start()
+    yield mailbox
+    controller.stop()
+
+
 @pytest.fixture
-def settings(database_url):
-    return build_settings(database_url)
+def mailbox(running_mailbox):
+    """The empty mailbox of the SMTP server that the application sends to."""
+    running_mailbox.messages.clear()
+    running_mailbox.is_refusing = False
+    return running_mailbox
+
+
+@pytest.fixture
+def settings(database_url, mailbox):
+    return build_settings(database_url, smtp_url=mailbox.url)
 
 
 @pytest.fixture
@@ -89,6 +103,31 @@ def app(settings, session_factory):
 @pytest.fixture
 def client(app):
     return TestClient(app)
+
+
+@pytest.fixture
+def auth_headers(client, mailbox):
+    return sign_in(client, mailbox)
+
+
+@pytest.fixture
+def isolated_settings(isolated_database_url, mailbox):
+    return build_settings(isolated_database_url, smtp_url=mailbox.url)
+
+
+@pytest.fixture
+def isolated_client(isolated_settings):
+    """A client of a started application that really commits, with a pool and event listener."""
+    with TestClient(create_app(isolated_settings), raise_server_exceptions=False) as client:
+        yield client
+
+
+@pytest.fixture
+def isolated_connection(isolated_database_url):
+    engine = create_database_engine(isolated_database_url)
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        yield connection
+    engine.dispose()
 
 
 @pytest.fixture

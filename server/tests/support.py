@@ -1,8 +1,29 @@
-"""Settings for an application under test."""
+"""Settings, an SMTP sink and API processes for the tests."""
 
+import os
+import re
 import secrets
+import socket
+import subprocess
+import sys
+import time
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager, suppress
+from datetime import UTC, datetime, timedelta
+from email import message_from_bytes, policy
+from pathlib import Path
+from threading import Barrier
+
+import httpx2
+import jwt
+from alembic.config import Config
 
 from storeyline.settings import ApiSettings
+from storeyline.timestamps import format_timestamp
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+TIMEOUT_SECONDS = 60
+BASE_TIME = datetime(2026, 1, 1, tzinfo=UTC)
 
 
 def build_settings(database_url, **overrides):
@@ -12,5 +33,123 @@ def build_settings(database_url, **overrides):
         "mail_from": "Storeyline <sign-in@example.com>",
         "operator_key": None,
         "celery_broker_url": None,
+        "forwarded_allow_ips": None,
     }
     return ApiSettings(database_url=database_url, **(defaults | overrides))
+
+
+def build_alembic_config(database_url):
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def build_timestamp(seconds=0):
+    return format_timestamp(BASE_TIME + timedelta(seconds=seconds))
+
+
+def build_portfolio(**overrides):
+    return {"name": "Family", "projectIds": ["a"], "updatedAt": build_timestamp()} | overrides
+
+
+def build_filter(**overrides):
+    content = {"name": "Family", "preset": None, "criteria": {}, "periodMonths": 12}
+    return content | {"updatedAt": build_timestamp()} | overrides
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return server.getsockname()[1]
+
+
+def run_concurrently(function, arguments):
+    """Call `function` with each argument, all starting at once, and return the results."""
+    barrier = Barrier(len(arguments))
+
+    def call_function(argument):
+        barrier.wait(TIMEOUT_SECONDS)
+        return function(argument)
+
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        return list(executor.map(call_function, arguments))
+
+
+class Mailbox:
+    """An aiosmtpd handler that keeps the messages that it accepts."""
+
+    def __init__(self):
+        self.port = find_free_port()
+        self.url = f"smtp://127.0.0.1:{self.port}"
+        self.messages = []
+        self.is_refusing = False
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        if self.is_refusing:
+            return f"554 Delivery to {envelope.rcpt_tos[0]} refused"
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+    def read_latest_code(self):
+        return re.search(r"\d{6}", self.messages[-1].get_content()).group()
+
+
+def request_code(client, mailbox, email):
+    client.post("/auth/request", json={"email": email}).raise_for_status()
+    return mailbox.read_latest_code()
+
+
+def verify_code(client, email, code):
+    return client.post("/auth/verify", json={"email": email, "code": code})
+
+
+def sign_in(client, mailbox, email="ann@example.com"):
+    """Sign in by email code and return the headers that authenticate a request."""
+    response = verify_code(client, email, request_code(client, mailbox, email))
+    return {"Authorization": f"Bearer {response.raise_for_status().json()['token']}"}
+
+
+def build_credentials_message(headers):
+    return {"token": headers["Authorization"].removeprefix("Bearer ")}
+
+
+def resign_token(headers, secret, **claim_overrides):
+    token = build_credentials_message(headers)["token"]
+    claims = jwt.decode(token, options={"verify_signature": False}) | claim_overrides
+    key = jwt.Key.from_secret(secret.encode(), "HS256")
+    return {"Authorization": f"Bearer {jwt.encode(claims, key, 'HS256')}"}
+
+
+def wait_until_healthy(client, process):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while process.poll() is None and time.monotonic() < deadline:
+        with suppress(httpx2.TransportError):
+            if client.get("/health").is_success:
+                return
+        time.sleep(0.05)
+    raise RuntimeError(f"The API process did not become healthy; exit code {process.poll()}")
+
+
+@contextmanager
+def run_api_process(settings, log_path):
+    """Run plain `uvicorn storeyline.main:app` and yield an HTTP client of it."""
+    port = find_free_port()
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
+        "SMTP_URL": str(settings.smtp_url),
+        "MAIL_FROM": settings.mail_from,
+    }
+    environment.pop("FORWARDED_ALLOW_IPS", None)
+    if settings.forwarded_allow_ips:
+        environment["FORWARDED_ALLOW_IPS"] = settings.forwarded_allow_ips
+    command = [sys.executable, "-m", "uvicorn", "storeyline.main:app", "--port", str(port)]
+    with (
+        log_path.open("ab") as log_file,
+        subprocess.Popen(command, env=environment, stdout=log_file, stderr=log_file) as process,
+        httpx2.Client(
+            base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False
+        ) as client,
+    ):
+        try:
+            wait_until_healthy(client, process)
+            yield client
+        finally:
+            process.terminate()

@@ -27,12 +27,16 @@ class TokenClaims:
     expires_at: datetime
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value().encode(), ALGORITHM)
+
+
 def issue_token(session: Session, *, secret: SecretStr, user_id: UUID) -> str:
     row = AccessToken(user_id=user_id, expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
     session.add(row)
     session.flush()
     payload = {"jti": str(row.id), "sub": str(user_id), "exp": row.expires_at}
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret), ALGORITHM)
 
 
 def decode_token(token: str, *, secret: SecretStr) -> TokenClaims:
@@ -40,7 +44,7 @@ def decode_token(token: str, *, secret: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            secret.get_secret_value(),
+            load_signing_key(secret),
             algorithms=[ALGORITHM],
             options={"require": ["jti", "sub", "exp"]},
         )
