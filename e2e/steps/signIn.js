@@ -28,3 +28,16 @@ export async function signIn(page, inbox) {
       .or(page.getByRole('button', { name: 'Add to my account' })),
   ).toBeVisible();
 }
+
+export async function openPreparedBy(page) {
+  await openMore(page);
+  await page.getByRole('button', { name: 'Prepared by' }).click();
+}
+
+/** Ends on More. */
+export async function savePreparedBy(page, name) {
+  await openPreparedBy(page);
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('button', { name })).toBeVisible();
+}

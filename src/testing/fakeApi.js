@@ -17,10 +17,13 @@ const parseRequest = config => {
   };
 };
 
-const rejectOnAbort = signal =>
-  new Promise((resolve, reject) =>
-    signal?.addEventListener('abort', () => reject(new Error('aborted'))),
-  );
+const waitUnlessAborted = (response, signal) =>
+  new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', reject);
+    Promise.resolve(response)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', reject));
+  });
 
 /**
  * An in-memory API for Jest, shared by any number of devices.
@@ -61,10 +64,10 @@ export const createFakeApi = ({ routes = {}, getTime = Date.now } = {}) => {
   const httpTransport = async config => {
     const request = parseRequest(config);
     api.requests.push(request);
-    const response = await Promise.race([
+    const response = await waitUnlessAborted(
       api.intercept(request, () => handleRequest(request)),
-      rejectOnAbort(config.signal),
-    ]);
+      config.signal,
+    );
     return {
       status: response.status ?? 200,
       data: response.text ?? JSON.stringify(response.body) ?? '',

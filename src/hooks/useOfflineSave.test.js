@@ -1,0 +1,43 @@
+import { act } from '@testing-library/react-native';
+
+import { delayNextResponse } from '../testing/deferred';
+import { renderHookWithServices } from '../testing/renderWithServices';
+import { createTestDevice } from '../testing/testDevice';
+import { useOfflineSave } from './useOfflineSave';
+
+let device, result;
+
+beforeEach(async () => {
+  device = await createTestDevice({
+    routes: { '/projects/a': { id: 'a' }, '/projects/b': { id: 'b' } },
+  });
+  ({ result } = renderHookWithServices(device, useOfflineSave));
+});
+
+test('a finished save counts every project', async () => {
+  await act(() => result.current.saveProjects(['a', 'b']));
+
+  expect(result.current).toMatchObject({ status: 'saved', savedCount: 2 });
+});
+
+test('a save without a connection fails', async () => {
+  device.setConnected(false);
+
+  await act(() => result.current.saveProjects(['a', 'b']));
+
+  expect(result.current).toMatchObject({ status: 'failed', savedCount: 0 });
+});
+
+test('cancelling returns to idle and requests no more projects', async () => {
+  const response = delayNextResponse(device.api);
+
+  await act(async () => {
+    const save = result.current.saveProjects(['a', 'b']);
+    await response.received;
+    result.current.cancel();
+    await save;
+  });
+
+  expect(result.current.status).toBe('idle');
+  expect(device.api.requests).toHaveLength(1);
+});

@@ -1,0 +1,296 @@
+import { USER_DATABASE_NAME } from '../storage/userDatabase';
+import { delayNextResponse } from '../testing/deferred';
+import {
+  flushTasks,
+  freezeTimers,
+  isWriteRequest,
+  listNames,
+  listServerNames,
+  rejectRequests,
+} from '../testing/syncScenario';
+import { TEST_EMAIL, createTestDevice } from '../testing/testDevice';
+import { describeError } from './errorMessages';
+
+const OTHER_EMAIL = 'agent@example.com';
+const NO_DATA = { portfolios: [], filters: [], reports: [], preparedBy: null };
+
+let device, api, session;
+
+const getUser = () => device.getUserData().session.user;
+const createPortfolio = name =>
+  device.services.portfolios.createPortfolio({ name });
+const loadDataset = () =>
+  device.services.marketData.loadSnapshot({ request: { path: '/dataset' } });
+
+const createEveryKind = async name => {
+  const { reports, savedFilters } = device.services;
+  await createPortfolio(name);
+  await savedFilters.createFilter({ name });
+  await reports.savePreparedBy({ name });
+  return reports.createReport({ kind: 'scan', title: name, html: '<p></p>' });
+};
+
+const queueUnsentPortfolio = async () => {
+  rejectRequests(api, { status: 503, isMatch: isWriteRequest });
+  await createPortfolio('Unsent').then(device.sync);
+  api.clearIntercept();
+};
+
+beforeEach(async () => {
+  freezeTimers();
+  device = await createTestDevice({ routes: { '/dataset': { count: 1 } } });
+  ({ api } = device);
+  ({ session } = device.services);
+});
+
+describe('signing in', () => {
+  test('normalizes the email address', async () => {
+    expect(await session.requestCode(' Buyer@Example.com ')).toBe(TEST_EMAIL);
+  });
+
+  test('with a wrong code explains the error and stays a guest', async () => {
+    await session.requestCode(TEST_EMAIL);
+
+    const message = await session
+      .verifyCode({ email: TEST_EMAIL, code: '000000' })
+      .catch(describeError);
+
+    expect(message).toMatch('wrong or has expired');
+    expect(getUser()).toBeNull();
+  });
+
+  test('too often says how long to wait', async () => {
+    api.intercept = () => ({ status: 429, body: { retryAfterSeconds: 610 } });
+
+    const message = await session.requestCode(TEST_EMAIL).catch(describeError);
+
+    expect(message).toMatch('11 minutes');
+  });
+
+  test('lasts across a restart', async () => {
+    await device.signIn();
+    await device.restart();
+
+    expect(getUser().email).toBe(TEST_EMAIL);
+  });
+
+  test('does not outlast a reinstall, though the keychain does', async () => {
+    await device.signIn();
+    await device.stop();
+    await device.adapters.database.remove(USER_DATABASE_NAME);
+    await device.start();
+
+    expect(getUser()).toBeNull();
+    expect(await device.adapters.tokenStorage.readToken()).toBeNull();
+  });
+});
+
+describe('the guest merge', () => {
+  test('is not offered when the guest has nothing', async () => {
+    expect(await device.signIn()).toBeNull();
+  });
+
+  test('offers every kind of guest data', async () => {
+    await createEveryKind('Guest');
+
+    expect(await device.signIn()).toEqual({
+      portfolioCount: 1,
+      filterCount: 1,
+      reportCount: 1,
+      hasPreparedBy: true,
+    });
+  });
+
+  test('moves every kind from the guest to the account', async () => {
+    await createEveryKind('Guest');
+    await device.signIn();
+
+    await session.mergeGuestData().then(device.sync);
+
+    expect(device.getUserData()).toMatchObject({
+      portfolios: [{ name: 'Guest', syncState: 'synced' }],
+      filters: [{ name: 'Guest', syncState: 'synced' }],
+      reports: [{ title: 'Guest' }],
+      preparedBy: { name: 'Guest' },
+    });
+    await session.signOut();
+    expect(device.getUserData()).toMatchObject(NO_DATA);
+  });
+
+  test('keeps both portfolios when their names are equal', async () => {
+    await device.signIn();
+    await createPortfolio('Family').then(device.sync);
+    await session.signOut();
+    await createPortfolio('Family');
+    await device.signIn();
+
+    await session.mergeGuestData().then(device.sync);
+
+    expect(listServerNames(api)).toEqual(['Family', 'Family']);
+  });
+
+  test('leaves the rows with the guest when declined', async () => {
+    await createPortfolio('Guest');
+    await device.signIn();
+
+    await session.signOut();
+
+    expect(listNames(device)).toEqual(['Guest']);
+    expect(listServerNames(api)).toEqual([]);
+  });
+
+  test('leaves the rows with the guest when it fails', async () => {
+    await createPortfolio('Guest');
+    await device.signIn();
+    device.controls.setState({ isDatabaseFull: true });
+
+    await expect(session.mergeGuestData()).rejects.toThrow('disk is full');
+    await session.signOut();
+
+    expect(listNames(device)).toEqual(['Guest']);
+  });
+});
+
+describe('a 401', () => {
+  beforeEach(() => device.signIn());
+
+  test('enters guest mode and repeats the market read', async () => {
+    api.accounts.revokeTokens(TEST_EMAIL);
+
+    const { data } = await loadDataset();
+
+    expect(data).toEqual({ count: 1 });
+    expect(getUser()).toBeNull();
+  });
+
+  test('hides the queue until the same user signs in again', async () => {
+    api.accounts.revokeTokens(TEST_EMAIL);
+    await createPortfolio('Unsent').then(device.sync);
+    expect(listNames(device)).toEqual([]);
+
+    await device.signIn();
+
+    expect(listServerNames(api)).toEqual(['Unsent']);
+  });
+
+  test.each([
+    [
+      '/auth/verify',
+      () => session.verifyCode({ email: TEST_EMAIL, code: '0' }),
+    ],
+    [
+      'a captive portal',
+      () => {
+        api.intercept = () => ({ status: 401, text: '<html></html>' });
+        return loadDataset();
+      },
+    ],
+  ])('from %s is ignored', async (_, sendRequest) => {
+    await Promise.allSettled([sendRequest()]);
+
+    expect(getUser().email).toBe(TEST_EMAIL);
+  });
+
+  test('for a superseded token is ignored', async () => {
+    api.accounts.revokeTokens(TEST_EMAIL);
+    const response = delayNextResponse(api);
+    const read = loadDataset();
+    await response.received;
+    await session.signOut();
+    await device.signIn();
+
+    response.release();
+    await read;
+
+    expect(getUser().email).toBe(TEST_EMAIL);
+  });
+});
+
+describe('signing out', () => {
+  beforeEach(() => device.signIn());
+
+  test('revokes the token', async () => {
+    const { token } = api.requests.at(-1);
+
+    await session.signOut().then(flushTasks);
+
+    expect(api.accounts.getUser(token)).toBeUndefined();
+  });
+
+  test('keeps queued writes for the next sign-in', async () => {
+    await queueUnsentPortfolio();
+
+    await session.signOut();
+    await device.signIn();
+
+    expect(listServerNames(api)).toEqual(['Unsent']);
+  });
+
+  test('can discard queued writes', async () => {
+    await queueUnsentPortfolio();
+
+    await session.signOut({ discardsChanges: true });
+    await device.signIn();
+
+    expect(listNames(device)).toEqual([]);
+  });
+});
+
+describe('on a shared tablet', () => {
+  beforeEach(() => device.signIn());
+
+  test("the next account is neither shown nor offered the first's data", async () => {
+    await createEveryKind('Private');
+    await queueUnsentPortfolio();
+    await session.signOut();
+
+    const mergeOffer = await device.signIn(OTHER_EMAIL);
+
+    expect(mergeOffer).toBeNull();
+    expect(device.getUserData()).toMatchObject(NO_DATA);
+    expect(listServerNames(api, OTHER_EMAIL)).toEqual([]);
+  });
+
+  test("the first account's late response is discarded", async () => {
+    await createPortfolio('Private').then(device.sync);
+    const response = delayNextResponse(api);
+    device.sync();
+    await response.received;
+    await session.signOut();
+    await device.signIn(OTHER_EMAIL);
+
+    response.release();
+    await flushTasks();
+
+    expect(listNames(device)).toEqual([]);
+  });
+});
+
+describe('deleting the account', () => {
+  test("removes its rows and files, and keeps the guest's", async () => {
+    await createPortfolio('Guest');
+    await device.signIn();
+    const { fileName } = await createEveryKind('Private');
+
+    await session.deleteAccount();
+
+    expect(await device.adapters.files.hasFile(fileName)).toBe(false);
+    await device.stop();
+    const database = await device.adapters.database.open(USER_DATABASE_NAME);
+    const owners = await database.execute(
+      `SELECT owner_id FROM records UNION SELECT owner_id FROM write_queue
+       UNION SELECT owner_id FROM reports UNION SELECT owner_id FROM prepared_by`,
+    );
+    expect(owners).toEqual([{ owner_id: 'guest' }]);
+  });
+
+  test('changes nothing when the server cannot be reached', async () => {
+    await device.signIn();
+    await createPortfolio('Private');
+    device.setConnected(false);
+
+    await expect(session.deleteAccount()).rejects.toThrow('offline');
+
+    expect(listNames(device)).toEqual(['Private']);
+  });
+});
