@@ -45,6 +45,7 @@ const ComparablesCard = ({ comparables }) => {
             ])}
             value={formatPriceRate(metrics.medianPsf, unit)}
             hasDivider
+            testID="similar-project"
             onPress={() => openProject(project)}
           />
         ))}

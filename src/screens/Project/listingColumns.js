@@ -91,10 +91,8 @@ export const buildListingColumns = ({ unit, isPhone, medianPsf }) => {
       renderCell: renderEstimateDifference,
     },
   ];
-  return columns
-    .filter(Boolean)
-    .map(column => ({
-      ...column,
-      isSortable: column.key in LISTING_SORT_VALUES,
-    }));
+  return columns.filter(Boolean).map(column => ({
+    ...column,
+    isSortable: column.key in LISTING_SORT_VALUES,
+  }));
 };

@@ -32,6 +32,7 @@ export const FirstSearchCard = () => {
               key={project.id}
               label={project.name}
               variant="secondary"
+              testID="best-seller"
               onPress={() => openProject(project)}
             />
           ))}
