@@ -1,5 +1,6 @@
 """Parses dates as URA publishes them and as Excel rewrites them."""
 
+import calendar
 import re
 from collections.abc import Callable, Collection
 from datetime import date, datetime, timedelta, timezone
@@ -11,9 +12,7 @@ SINGAPORE_TIME = timezone(timedelta(hours=8))
 # URA's records begin in 1995.
 FIRST_RECORD_YEAR = 1995
 
-_MONTH_NAMES = (
-    "january february march april may june july august september october november december"
-).split()
+_MONTH_NAMES = [name.lower() for name in calendar.month_name[1:]]
 _EXCEL_EPOCH = date(1899, 12, 30)
 _TIME_OF_DAY = re.compile(
     r"[ t]\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]m)? ?(?:z|[+-]\d{2}:?\d{2})?$"
@@ -117,6 +116,9 @@ def _detect_day_first(column_values: Collection[str], *, is_month_column: bool) 
 def _parse_date(text: str, is_day_first: bool | None) -> RecordDate:
     parts = _split_date(text)
     shape = _describe_shape(parts)
+    is_numeric = shape in ("nnn", "nnY")
+    if is_numeric and int(parts[0]) == int(parts[1]):
+        is_day_first = True
     day: str | None = None
     if shape in ("Mn", "MY", "nY"):
         month, year = parts
@@ -124,18 +126,16 @@ def _parse_date(text: str, is_day_first: bool | None) -> RecordDate:
         year, month = parts
     elif shape in ("Ynn", "YMn"):
         year, month, day = parts
-    elif shape in ("nMn", "nMY") or (shape in ("nnn", "nnY") and is_day_first):
+    elif shape in ("nMn", "nMY") or (is_numeric and is_day_first):
         day, month, year = parts
-    elif shape in ("Mnn", "MnY"):
-        month, day, year = parts
-    elif shape in ("nnn", "nnY") and (is_day_first is False or int(parts[0]) == int(parts[1])):
+    elif shape in ("Mnn", "MnY") or (is_numeric and is_day_first is False):
         month, day, year = parts
     elif shape == "C":
         year, month, day = parts[0][:4], parts[0][4:6], parts[0][6:]
     elif shape == "S":
         serial_date = _EXCEL_EPOCH + timedelta(days=int(parts[0]))
         return _build_date(serial_date.year, serial_date.month, serial_date.day)
-    elif shape in ("nnn", "nnY", "nM", "nn"):
+    elif is_numeric or shape in ("nM", "nn"):
         raise InvalidValueError(
             "ambiguous: the file does not show which number is the day, the month or the year; "
             "write the date as 2024-04-01"

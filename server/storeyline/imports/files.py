@@ -13,9 +13,8 @@ import charset_normalizer
 from storeyline.imports import spreadsheets, ura_json, workbooks
 from storeyline.imports.errors import ImportFailedError, UnreadableFileError
 from storeyline.imports.layouts import Layout
+from storeyline.imports.limits import MAX_FILE_BYTES, MEGABYTE
 from storeyline.imports.tables import Table, TextTable, parse_table
-
-MAX_FILE_BYTES = 500 * workbooks.MEGABYTE
 
 _ENCODINGS = ["utf_8", "cp1252", "utf_16"]
 _ZIP_SIGNATURE = b"PK\x03\x04"
@@ -66,7 +65,7 @@ def identify_sources(file: InputFile) -> list[Source]:
         size_bytes = file.path.stat().st_size
         if size_bytes > MAX_FILE_BYTES:
             raise UnreadableFileError(
-                f"the file exceeds the limit of {MAX_FILE_BYTES // workbooks.MEGABYTE} MB"
+                f"the file exceeds the limit of {MAX_FILE_BYTES // MEGABYTE} MB"
             )
         with file.path.open("rb") as stream:
             signature = stream.read(4)

@@ -21,7 +21,8 @@ def assign_projects(
     `snapshot_month` is the last month of a sales snapshot. Other files only fill gaps.
     """
     fields = ("name", "street", "district", "property_type", "x", "y")
-    descriptions = list(zip(*(table.columns.get(name, repeat(None)) for name in fields)))
+    columns = [table.columns.get(name, repeat(None)) for name in fields]
+    descriptions = list(zip(*columns, strict=False))
     project_ids = {}
     # The description with the most rows comes first, so it names and locates the project.
     for description, row_count in sorted(

@@ -114,7 +114,7 @@ def _list_stacks(session: Session) -> dict[str, list[str]]:
         .group_by(Transaction.project_id)
     )
     return {
-        project_id: sorted(stacks, key=_get_stack_order)
+        project_id: sorted(map(str, stacks), key=_get_stack_order)
         for project_id, stacks in session.execute(query)
     }
 

@@ -64,9 +64,9 @@ def _find_renamed_projects(
 
     shared_counts: Counter[tuple[str, str]] = Counter()
     for sale in sales:
-        if registry.is_unsaved(sale.project_id):
-            if candidates := owners.get((sale.street, get_sale_terms(sale))):
-                shared_counts[sale.project_id, candidates.pop()] += 1
+        is_new = registry.is_unsaved(sale.project_id)
+        if is_new and (candidates := owners.get((sale.street, get_sale_terms(sale)))):
+            shared_counts[sale.project_id, candidates.pop()] += 1
 
     stored_ids: dict[str, str] = {}
     for (new_id, stored_id), shared_count in shared_counts.most_common():

@@ -3,11 +3,16 @@
 import uuid
 from datetime import datetime
 
+from pydantic import ConfigDict, Field
+
 from storeyline.imports.models import JobState
 from storeyline.schemas import ApiModel
 
 
 class ImportOptions(ApiModel):
+    # A misspelled dryRun must not start a real import.
+    model_config = ConfigDict(extra="forbid")
+
     dry_run: bool = False
     skip_invalid: bool = False
     allow_removals: bool = False
@@ -27,8 +32,8 @@ class FileSummary(ApiModel):
     already_stored_count: int = 0
     skipped_count: int = 0
     repeated_count: int = 0
-    invalid_rows: list[str] = []
-    notes: list[str] = []
+    invalid_rows: list[str] = Field(default_factory=list)
+    notes: list[str] = Field(default_factory=list)
 
 
 class ImportSummary(ApiModel):

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from storeyline.imports import dataset_state, layouts, reference_tables, rentals, sales
@@ -10,6 +10,7 @@ from storeyline.imports.aliases import load_aliases
 from storeyline.imports.context import ImportContext
 from storeyline.imports.errors import ImportFailedError
 from storeyline.imports.files import InputFile, Source, identify_sources
+from storeyline.imports.locks import acquire_import_lock
 from storeyline.imports.names import DAMAGED_CHARACTER
 from storeyline.imports.project_facts import refresh_projects
 from storeyline.imports.registry import ProjectRegistry
@@ -17,7 +18,6 @@ from storeyline.imports.schemas import FileSummary, ImportOptions, ImportSummary
 from storeyline.imports.tables import Table
 from storeyline.projects.models import Project
 
-IMPORT_LOCK_KEY = 0x53544F52_00000001
 E_SERVICE_ROW_LIMIT = 10_000
 MAX_LISTED_ERRORS = 20
 # The share of the progress bar that the files take; the derived tables take the rest.
@@ -55,7 +55,7 @@ def run_import(
     sources = [source for file in files for source in identify_sources(file)]
     sources.sort(key=lambda source: list(_LOADERS).index(source.layout))
     report_progress("Waiting for another import", 0)
-    session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_KEY)))
+    acquire_import_lock(session)
     with session.begin_nested() as savepoint:
         summary = _load_sources(session, sources, options, report_progress)
         if options.dry_run:

@@ -10,10 +10,9 @@ from pathlib import Path
 import openpyxl
 
 from storeyline.imports.errors import UnreadableFileError
+from storeyline.imports.limits import MAX_FILE_BYTES, MEGABYTE
 from storeyline.imports.spreadsheets import NumberedRow
 
-MEGABYTE = 1024 * 1024
-MAX_EXPANDED_BYTES = 500 * MEGABYTE
 # Worksheets are streamed, but openpyxl holds the other parts (shared strings, styles) in memory.
 MAX_RESIDENT_BYTES = 32 * MEGABYTE
 # Workbooks of real records compress about 10 to 1. The ratio applies above one megabyte.
@@ -64,10 +63,10 @@ def _check_expanded_size(parts: list[zipfile.ZipInfo]) -> None:
     compressed_bytes = sum(part.compress_size for part in parts)
     resident_bytes = sum(part.file_size for part in parts if "worksheets/" not in part.filename)
     ratio_limit = max(MEGABYTE, MAX_COMPRESSION_RATIO * compressed_bytes)
-    if expanded_bytes > min(MAX_EXPANDED_BYTES, ratio_limit) or resident_bytes > MAX_RESIDENT_BYTES:
+    if expanded_bytes > min(MAX_FILE_BYTES, ratio_limit) or resident_bytes > MAX_RESIDENT_BYTES:
         raise UnreadableFileError(
             f"the workbook expands to {expanded_bytes / MEGABYTE:,.0f} MB; the limits are "
-            f"{MAX_EXPANDED_BYTES // MEGABYTE} MB, {MAX_COMPRESSION_RATIO} times its own size, and "
+            f"{MAX_FILE_BYTES // MEGABYTE} MB, {MAX_COMPRESSION_RATIO} times its own size, and "
             f"{MAX_RESIDENT_BYTES // MEGABYTE} MB outside the sheets; save it as CSV"
         )
 
