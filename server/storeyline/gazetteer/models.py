@@ -14,7 +14,7 @@ class Place(Searchable, Located, Base):
 
     __tablename__ = "places"
 
-    # Ascends with the kind's order in PlaceKind, then with the name.
+    # Ascends with the kind's order in PlaceKind, then with the name's length.
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     name: Mapped[str] = mapped_column(Text)
     kind: Mapped[PlaceKind] = mapped_column(Text, index=True)

@@ -33,7 +33,7 @@ def list_places(projects: Sequence[Project]) -> list[PlaceResponse]:
     kinds = get_args(PlaceKind)
     return sorted(
         [*load_bundled_places(), *project_places],
-        key=lambda place: (kinds.index(place.kind), place.name),
+        key=lambda place: (kinds.index(place.kind), len(place.name), place.name),
     )
 
 

@@ -1,7 +1,6 @@
 """Finds places and projects by name or postal code."""
 
 import re
-import string
 from collections.abc import Collection
 from datetime import date
 from typing import Any
@@ -16,6 +15,7 @@ from storeyline.gazetteer.matching import MAX_RESULT_COUNT, TYPO_TIER, build_tex
 from storeyline.gazetteer.models import Place, ProjectSearchEntry
 from storeyline.gazetteer.places import find_sector_centre
 from storeyline.gazetteer.schemas import NearbyPlace, PlaceKind, PlaceResponse
+from storeyline.imports.names import format_title
 from storeyline.projects.models import Project
 from storeyline.projects.responses import build_project_response
 from storeyline.projects.schemas import ProjectResponse
@@ -40,7 +40,7 @@ def locate_postal_digits(session: Session, digits: str) -> PlaceResponse | None:
         return PlaceResponse(
             name=digits,
             kind="postalCode",
-            detail=string.capwords(f"{address.block} {address.street}"),
+            detail=format_title(f"{address.block} {address.street}"),
             lat=address.lat,
             lng=address.lng,
             is_approximate=False,

@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, delete, text
 from sqlalchemy.orm import Session
 
 from storeyline.database import Base
+from storeyline.imports.records import copy_rows
 
 
 def replace_rows(session: Session, model: type[Base], rows: Iterable[Mapping[str, object]]) -> None:
@@ -17,15 +18,8 @@ def replace_rows(session: Session, model: type[Base], rows: Iterable[Mapping[str
     """
     table = Base.metadata.tables[model.__tablename__]
     names = table.columns.keys()
-    get_values = itemgetter(*names)
     session.execute(delete(table))
-    connection = session.connection().connection
-    with (
-        connection.cursor() as cursor,  # type: ignore[attr-defined]
-        cursor.copy(f"COPY {table.name} ({', '.join(names)}) FROM STDIN") as copy,
-    ):
-        for row in rows:
-            copy.write_row(get_values(row))
+    copy_rows(session, model, names, map(itemgetter(*names), rows))
     # Planner statistics for the first reads. Nothing filters on an array or a document.
     filtered_names = [
         column.name
