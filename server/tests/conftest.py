@@ -1,40 +1,20 @@
 """Fixtures: one migrated database per run, and one rolled-back transaction per test."""
 
-import os
-import secrets
-from contextlib import contextmanager
-
 import pytest
 from aiosmtpd.controller import Controller
-from alembic import command
 from fastapi.testclient import TestClient
-from sqlalchemy import event, make_url, text
+from sqlalchemy import event
 from sqlalchemy.orm import sessionmaker
 
 from storeyline.application import create_app
 from storeyline.database import create_database_engine
-from tests.support import TIMEOUT_SECONDS, Mailbox, build_alembic_config, build_settings, sign_in
-
-SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
-
-
-@contextmanager
-def create_migrated_database():
-    """Yield the URL of a new, migrated database, and drop it on exit."""
-    name = f"storeyline_test_{secrets.token_hex(4)}"
-    server_url = make_url(SERVER_URL)
-    url = server_url.set(database=name).render_as_string(hide_password=False)
-    server = create_database_engine(
-        server_url.set(database="postgres").render_as_string(hide_password=False)
-    )
-    with server.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-        try:
-            command.upgrade(build_alembic_config(url), "head")
-            yield url
-        finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-    server.dispose()
+from tests.support import (
+    TIMEOUT_SECONDS,
+    Mailbox,
+    build_settings,
+    create_migrated_database,
+    sign_in,
+)
 
 
 @pytest.fixture(scope="session")

@@ -1,4 +1,4 @@
-"""Settings, an SMTP sink and API processes for the tests."""
+"""Settings, databases, an SMTP sink and API processes for the tests."""
 
 import os
 import re
@@ -16,11 +16,15 @@ from threading import Barrier
 
 import httpx2
 import jwt
+from alembic import command
 from alembic.config import Config
+from sqlalchemy import make_url, text
 
+from storeyline.database import create_database_engine
 from storeyline.settings import ApiSettings
 from storeyline.timestamps import format_timestamp
 
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
 SERVER_DIRECTORY = Path(__file__).parents[1]
 TIMEOUT_SECONDS = 60
 BASE_TIME = datetime(2026, 1, 1, tzinfo=UTC)
@@ -40,6 +44,25 @@ def build_settings(database_url, **overrides):
 
 def build_alembic_config(database_url):
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+@contextmanager
+def create_migrated_database():
+    """Yield the URL of a new, migrated database, and drop it on exit."""
+    name = f"storeyline_test_{secrets.token_hex(4)}"
+    server_url = make_url(SERVER_URL)
+    url = server_url.set(database=name).render_as_string(hide_password=False)
+    server = create_database_engine(
+        server_url.set(database="postgres").render_as_string(hide_password=False)
+    )
+    with server.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text(f"CREATE DATABASE {name}"))
+        try:
+            command.upgrade(build_alembic_config(url), "head")
+            yield url
+        finally:
+            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    server.dispose()
 
 
 def build_timestamp(seconds=0):
@@ -140,10 +163,10 @@ def run_api_process(settings, log_path):
     environment.pop("FORWARDED_ALLOW_IPS", None)
     if settings.forwarded_allow_ips:
         environment["FORWARDED_ALLOW_IPS"] = settings.forwarded_allow_ips
-    command = [sys.executable, "-m", "uvicorn", "storeyline.main:app", "--port", str(port)]
+    arguments = [sys.executable, "-m", "uvicorn", "storeyline.main:app", "--port", str(port)]
     with (
         log_path.open("ab") as log_file,
-        subprocess.Popen(command, env=environment, stdout=log_file, stderr=log_file) as process,
+        subprocess.Popen(arguments, env=environment, stdout=log_file, stderr=log_file) as process,
         httpx2.Client(
             base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False
         ) as client,
