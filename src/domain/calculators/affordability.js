@@ -19,7 +19,8 @@ const findHighestPrice = isAffordable => {
 };
 
 /**
- * The highest price, its buying `costs`, and the `bindingLimit`: 'tdsr', 'msr' or 'ltv'.
+ * The highest price, its buying `costs`, and the `bindingLimit`: 'tdsr', 'msr', 'ltv', or
+ * null when the price reaches MAX_PRICE.
  *
  * With `savings`, it is the highest price whose down payment and duties they cover. Without, it is
  * the price at which the income's loan is MAX_LOAN_PCT; a lower loan-to-value limit then raises
@@ -41,11 +42,13 @@ export const calculateAffordability = inputs => {
   );
   const costs = calculateCosts(maxPrice);
   const incomeLimit = maxLoan < tdsrLoan ? 'msr' : 'tdsr';
+  const lowestLimit =
+    hasSavings && costs.ltvLoan < maxLoan ? 'ltv' : incomeLimit;
 
   return {
     ...incomeLimits,
     maxPrice,
     costs,
-    bindingLimit: hasSavings && costs.ltvLoan < maxLoan ? 'ltv' : incomeLimit,
+    bindingLimit: maxPrice === MAX_PRICE ? null : lowestLimit,
   };
 };

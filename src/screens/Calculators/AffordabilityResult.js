@@ -11,9 +11,15 @@ import { formatSgd } from '../../domain/format';
 import { SummaryCard } from './SummaryCard';
 import { BuyerNotices, UpfrontCostsCard } from './UpfrontCosts';
 
-const describeBindingLimit = ({ savings }, { bindingLimit }) => {
+const describeBindingLimit = ({ savings }, { bindingLimit, maxPrice }) => {
+  if (bindingLimit === null) {
+    return 'This calculator goes no higher. Your income and savings may.';
+  }
   if (bindingLimit === 'ltv') {
     return 'Set by your savings: your income would support a larger loan.';
+  }
+  if (maxPrice === 0) {
+    return 'This income leaves nothing for a loan after your debt payments.';
   }
   const source = `Set by your income (${bindingLimit.toUpperCase()})`;
   return savings === undefined

@@ -1,13 +1,9 @@
 import { format, parseISO } from 'date-fns';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { FormResultLayout } from '../../components/FormResultLayout';
 import { HeadlineBar } from '../../components/HeadlineFigure';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { SplitView } from '../../components/SplitView';
 import { buildInitialValues } from '../../domain/calculators/inputSchema';
 import { RULES_AS_OF_MONTH } from '../../domain/calculators/rules';
 import { joinParts } from '../../domain/labels';
@@ -17,34 +13,9 @@ import { useServices } from '../../hooks/useServices';
 import { CalculatorForm } from './CalculatorForm';
 import { CALCULATORS } from './calculators';
 import { CalculatorTabs } from './CalculatorTabs';
+import { MissingResult } from './MissingResult';
 
 const RULES_NOTICE = `Rules as of ${format(parseISO(RULES_AS_OF_MONTH), 'MMMM yyyy')}`;
-
-const findFirstInvalidField = (fields, errors) =>
-  fields.find(field => field.name in errors);
-
-/** Stands in for the result while a field is empty or invalid, and leads to a collapsed one. */
-const MissingResult = ({ calculator, errors, onExpand }) => {
-  const essentialField = findFirstInvalidField(
-    calculator.essentialFields,
-    errors,
-  );
-  const field =
-    essentialField ?? findFirstInvalidField(calculator.moreFields, errors);
-  return (
-    <Card style={styles.missingResult}>
-      <EmptyState
-        icon={calculator.icon}
-        title={errors[field.name]}
-        message={calculator.purpose}
-        action={
-          !essentialField &&
-          onExpand && { label: 'Show the field', onPress: onExpand }
-        }
-      />
-    </Card>
-  );
-};
 
 export const CalculatorsScreen = ({ route }) => {
   const params = route.params ?? {};
@@ -74,24 +45,6 @@ export const CalculatorsScreen = ({ route }) => {
     setIsExpanded(false);
   };
 
-  const formCard = (
-    <CalculatorForm
-      calculator={calculator}
-      form={form}
-      isExpanded={isExpanded}
-      onExpandedChange={setIsExpanded}
-    />
-  );
-  const resultCards = result ? (
-    <calculator.Result inputs={inputs} result={result} headline={headline} />
-  ) : (
-    <MissingResult
-      calculator={calculator}
-      errors={form.errors}
-      onExpand={!isExpanded && (() => setIsExpanded(true))}
-    />
-  );
-
   return (
     <ScreenLayout
       title="Calculators"
@@ -100,20 +53,34 @@ export const CalculatorsScreen = ({ route }) => {
       footer={isPhone && headline && <HeadlineBar {...headline} />}
     >
       <CalculatorTabs value={calculatorKey} onChange={selectCalculator} />
-      {isWide ? (
-        <SplitView sidebar={formCard} sidebarWidth={360}>
-          <ScrollColumn>{resultCards}</ScrollColumn>
-        </SplitView>
-      ) : (
-        <>
-          {formCard}
-          {resultCards}
-        </>
-      )}
+      <FormResultLayout
+        key={calculatorKey}
+        form={
+          <CalculatorForm
+            calculator={calculator}
+            form={form}
+            isExpanded={isExpanded}
+            onExpandedChange={setIsExpanded}
+          />
+        }
+        notesTitle="Good to know"
+        notes={calculator.notes}
+      >
+        {result ? (
+          <calculator.Result
+            inputs={inputs}
+            result={result}
+            headline={headline}
+          />
+        ) : (
+          <MissingResult
+            calculator={calculator}
+            form={form}
+            isExpanded={isExpanded}
+            onExpand={() => setIsExpanded(true)}
+          />
+        )}
+      </FormResultLayout>
     </ScreenLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  missingResult: { flexGrow: 1 },
-});

@@ -5,12 +5,11 @@ import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
 import { ChipGroup } from '../../components/ChipGroup';
 import { StaticTable } from '../../components/DataTable';
-import { NoticeBanner } from '../../components/NoticeBanner';
 import { palette, seriesColors } from '../../constants/tokens';
 import { describeLoanTerms } from '../../domain/calculators/descriptions';
 import { calculateInstalment } from '../../domain/calculators/mortgage';
-import { MAX_LOAN_PCT } from '../../domain/calculators/rules';
 import { formatCompactSgd, formatCount, formatSgd } from '../../domain/format';
+import { useLayout } from '../../hooks/useLayout';
 import { DetailCard } from './DetailCard';
 import { SummaryCard } from './SummaryCard';
 
@@ -38,9 +37,14 @@ const defineAmountColumn = (key, title) => ({
 
 const SCHEDULE_COLUMNS = [
   { key: 'year', title: 'Year', width: 48, renderCell: row => row.year },
+  defineAmountColumn('principalPaid', 'Loan repaid'),
   defineAmountColumn('interestPaid', 'Interest paid'),
   { ...defineAmountColumn('balance', 'Still owed'), isStrong: true },
 ];
+
+const PHONE_SCHEDULE_COLUMNS = SCHEDULE_COLUMNS.filter(
+  column => column.key !== 'principalPaid',
+);
 
 const formatYear = year => (year === 0 ? 'Start' : `Yr ${year}`);
 
@@ -75,6 +79,7 @@ const BalanceChart = ({ result, tenureYears }) => {
 };
 
 export const MortgageResult = ({ inputs, result, headline }) => {
+  const { isPhone } = useLayout();
   const [view, setView] = useState('chart');
   const { loan, instalment, downPayment, totalInterest } = result;
   const higherRatePct = inputs.ratePct + 1;
@@ -111,17 +116,11 @@ export const MortgageResult = ({ inputs, result, headline }) => {
             detail: `${formatSgd(higherInstalment - instalment)} more a month`,
           },
         ]}
-      >
-        {(inputs.downPaymentPct ?? 0) < 100 - MAX_LOAN_PCT && (
-          <NoticeBanner
-            tone="info"
-            message={`Banks lend at most ${MAX_LOAN_PCT}% of the price, so plan on a down payment of ${100 - MAX_LOAN_PCT}% or more.`}
-          />
-        )}
-      </SummaryCard>
+      />
       {loan > 0 && (
         <DetailCard
           title="Loan balance"
+          subtitle="At the end of each year"
           accessory={
             <ChipGroup
               label="Show the balance as"
@@ -135,7 +134,7 @@ export const MortgageResult = ({ inputs, result, headline }) => {
             <BalanceChart result={result} tenureYears={inputs.tenureYears} />
           ) : (
             <StaticTable
-              columns={SCHEDULE_COLUMNS}
+              columns={isPhone ? PHONE_SCHEDULE_COLUMNS : SCHEDULE_COLUMNS}
               rows={result.schedule.slice(1)}
             />
           )}

@@ -52,7 +52,7 @@ export const RentalYieldResult = ({ inputs, result, headline }) => (
         {
           label: 'Net yield',
           value: formatPercent(result.netYieldPct),
-          detail: `after costs and ${formatSgd(result.totalDuty)} of stamp duties`,
+          detail: `counting ${formatSgd(result.totalDuty)} of stamp duties`,
         },
         {
           label: 'Monthly cash flow',

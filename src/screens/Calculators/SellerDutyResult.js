@@ -41,7 +41,7 @@ const RatesCard = ({ result: { periods, dutyFreeDate, ratePct } }) => {
       title="The duty by date of sale"
       subtitle="The rate drops on each anniversary of the purchase"
     >
-      <View>
+      <View style={styles.periods}>
         {periods.map(period => (
           <RateRow
             key={period.startDate}
@@ -96,6 +96,7 @@ export const SellerDutyResult = ({ inputs, result, headline }) => {
 };
 
 const styles = StyleSheet.create({
+  periods: { flexGrow: 1, justifyContent: 'space-around' },
   period: { gap: 6, padding: spacing.md, borderRadius: radii.md },
   salePeriod: { backgroundColor: palette.actionTint },
   periodRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -9,6 +9,13 @@ import { AffordabilityResult } from './AffordabilityResult';
 import { BuyingCostsResult } from './BuyingCostsResult';
 import { fields, listShownFields } from './fields';
 import { MortgageResult } from './MortgageResult';
+import {
+  AFFORDABILITY_NOTES,
+  BUYING_COSTS_NOTES,
+  MORTGAGE_NOTES,
+  RENTAL_YIELD_NOTES,
+  SELLER_DUTY_NOTES,
+} from './notes';
 import { RentalYieldResult } from './RentalYieldResult';
 import { SellerDutyResult } from './SellerDutyResult';
 
@@ -37,7 +44,7 @@ export const CALCULATORS = {
   mortgage: defineCalculator({
     label: 'Mortgage',
     icon: 'bank-outline',
-    purpose: 'See the monthly instalment, the total interest and the balance.',
+    purpose: 'See the monthly instalment and the total interest.',
     essentialFields: [fields.price, fields.downPayment, ...LOAN_FIELDS],
     calculate: calculateMortgage,
     getHeadline: result => ({
@@ -46,12 +53,13 @@ export const CALCULATORS = {
       unit: 'per month',
     }),
     Result: MortgageResult,
+    notes: MORTGAGE_NOTES,
   }),
   yield: defineCalculator({
     label: 'Rental yield',
     shortLabel: 'Yield',
     icon: 'percent-outline',
-    purpose: 'See the gross and net yield, and the cash flow each month.',
+    purpose: 'See the gross yield, net yield and monthly cash flow.',
     essentialFields: [fields.price, fields.monthlyRent],
     moreFields: [
       fields.annualValue,
@@ -70,12 +78,13 @@ export const CALCULATORS = {
       unit: 'a year',
     }),
     Result: RentalYieldResult,
+    notes: RENTAL_YIELD_NOTES,
   }),
   buyingCosts: defineCalculator({
     label: 'Buying costs',
     shortLabel: 'Costs',
     icon: 'receipt-text-outline',
-    purpose: 'See the stamp duties, the loan limit and the cash you need.',
+    purpose: 'See the stamp duties, loan limit and cash needed.',
     essentialFields: [
       fields.price,
       ...BUYER_FIELDS,
@@ -90,12 +99,13 @@ export const CALCULATORS = {
       unit: 'upfront',
     }),
     Result: BuyingCostsResult,
+    notes: BUYING_COSTS_NOTES,
   }),
   affordability: defineCalculator({
     label: 'Affordability',
     shortLabel: 'Budget',
     icon: 'wallet-outline',
-    purpose: 'See the highest price you can pay, and which limit sets it.',
+    purpose: 'See the highest price, and which limit sets it.',
     essentialFields: [
       fields.fixedIncome,
       fields.monthlyDebt,
@@ -117,12 +127,13 @@ export const CALCULATORS = {
       value: formatSgd(result.maxPrice),
     }),
     Result: AffordabilityResult,
+    notes: AFFORDABILITY_NOTES,
   }),
   sellerDuty: defineCalculator({
     label: "Seller's duty",
     shortLabel: 'Selling',
     icon: 'calendar-clock-outline',
-    purpose: 'See the stamp duty on an early sale, and the day that it ends.',
+    purpose: 'See the duty on an early sale, and the day it ends.',
     essentialFields: [
       fields.sellingPrice,
       fields.purchaseDate,
@@ -134,5 +145,6 @@ export const CALCULATORS = {
       value: formatSgd(result.duty),
     }),
     Result: SellerDutyResult,
+    notes: SELLER_DUTY_NOTES,
   }),
 };

@@ -23,13 +23,20 @@ const PERSON_OPTIONS = [
   { value: 'treatyNational', label: 'US or EFTA national' },
 ];
 
+const PRICE_EXAMPLES = [1_000_000, 1_500_000, 2_000_000, 3_000_000];
+
 const defineField =
   Component =>
-  (name, label, { isNarrow = false, isShown = () => true, ...props } = {}) => ({
+  (
+    name,
+    label,
+    { isNarrow = false, isShown = () => true, examples = [], ...props } = {},
+  ) => ({
     Component,
     name,
     isNarrow,
     isShown,
+    examples,
     props: { label, ...props },
   });
 
@@ -57,12 +64,14 @@ const hasJointBuyer = values =>
   isPerson(values) && values.jointBuyerProfile !== 'none';
 
 /**
- * The calculators' fields, each `{Component, name, isNarrow, isShown(values), props}`. A field that
- * is not shown is neither validated nor used.
+ * The calculators' fields, each `{Component, name, isNarrow, isShown(values), examples, props}`.
+ * A field that is not shown is neither validated nor used.
  */
 export const fields = {
-  price: defineMoneyField('price', 'Price'),
-  sellingPrice: defineMoneyField('price', 'Selling price'),
+  price: defineMoneyField('price', 'Price', { examples: PRICE_EXAMPLES }),
+  sellingPrice: defineMoneyField('price', 'Selling price', {
+    examples: PRICE_EXAMPLES,
+  }),
   downPayment: defineDownPaymentField(0),
   landlordDownPayment: defineDownPaymentField(
     DEFAULT_LANDLORD_DOWN_PAYMENT_PCT,
@@ -77,7 +86,9 @@ export const fields = {
     isNarrow: true,
   }),
 
-  monthlyRent: defineMoneyField('monthlyRent', 'Monthly rent'),
+  monthlyRent: defineMoneyField('monthlyRent', 'Monthly rent', {
+    examples: [3000, 4000, 5000, 7000],
+  }),
   annualValue: defineMoneyField('annualValue', 'Annual value', {
     placeholder: "12 months' rent",
     hint: "IRAS's figure for property tax, usually a little lower",
@@ -140,6 +151,7 @@ export const fields = {
 
   fixedIncome: defineMoneyField('fixedIncome', 'Monthly income', {
     hint: 'Fixed pay of all borrowers, before CPF',
+    examples: [8000, 12_000, 16_000, 24_000],
   }),
   variableIncome: defineMoneyField('variableIncome', 'Variable income', {
     suffix: 'a month',

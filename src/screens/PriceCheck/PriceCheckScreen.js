@@ -1,45 +1,47 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { FormResultLayout } from '../../components/FormResultLayout';
 import { HeadlineBar } from '../../components/HeadlineFigure';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { SplitView } from '../../components/SplitView';
 import { formatSgd } from '../../domain/format';
 import { describeProject, joinParts } from '../../domain/labels';
 import { useLayout } from '../../hooks/useLayout';
 import { usePriceCheck } from '../../hooks/usePriceCheck';
 import { EstimateResult, EstimateSkeleton, NoEstimate } from './EstimateResult';
-import { MethodCard } from './MethodCard';
 import { PriceCheckForm } from './PriceCheckForm';
 
-const PriceCheckBody = ({ project, priceCheck }) => {
-  const { isWide } = useLayout();
-  if (project.type === 'landed') {
-    return <NoEstimate estimate={{ unavailableReason: 'landed' }} />;
-  }
-  const form = <PriceCheckForm project={project} {...priceCheck} />;
-  const result = <EstimateResult project={project} {...priceCheck} />;
-  return isWide ? (
-    <SplitView
-      sidebar={
-        <>
-          {form}
-          <MethodCard style={styles.fill} />
-        </>
-      }
-    >
-      <ScrollColumn>{result}</ScrollColumn>
-    </SplitView>
+const METHOD_NOTES = [
+  {
+    icon: 'home-search-outline',
+    title: 'Sales in this project',
+    detail: 'Recent ones of a similar size count most.',
+  },
+  {
+    icon: 'tune-variant',
+    title: 'Adjusted to this home',
+    detail: 'For how the market has moved since, and for size and floor.',
+  },
+  {
+    icon: 'arrow-expand-horizontal',
+    title: 'A likely range',
+    detail: 'About 8 in 10 homes sell inside it.',
+  },
+];
+
+const PriceCheckBody = ({ project, priceCheck }) =>
+  project.type === 'landed' ? (
+    <NoEstimate estimate={{ unavailableReason: 'landed' }} />
   ) : (
-    <>
-      {form}
-      {result}
-      <MethodCard />
-    </>
+    <FormResultLayout
+      form={<PriceCheckForm project={project} {...priceCheck} />}
+      notesTitle="How the estimate works"
+      notes={METHOD_NOTES}
+    >
+      <EstimateResult project={project} {...priceCheck} />
+    </FormResultLayout>
   );
-};
 
 export const PriceCheckScreen = ({ route }) => {
   const { isPhone, isWide } = useLayout();
