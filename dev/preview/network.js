@@ -34,21 +34,30 @@ const createRequestClass = (controls, disconnectHandlers) =>
 
 const createSocketClass = (controls, disconnectHandlers) =>
   class extends WebSocket {
+    isCloseRequested = false;
+
     constructor(...parameters) {
       super(...parameters);
       const closeSocket = () => this.close();
-      // Closing during the handshake logs a browser warning, so wait for it and hide the event.
       this.addEventListener('open', event => {
-        if (controls.getState().isConnected) {
-          disconnectHandlers.add(closeSocket);
-        } else {
+        if (this.isCloseRequested || !controls.getState().isConnected) {
           event.stopImmediatePropagation();
           closeSocket();
+        } else {
+          disconnectHandlers.add(closeSocket);
         }
       });
       this.addEventListener('close', () =>
         disconnectHandlers.delete(closeSocket),
       );
+    }
+
+    // Unlike a device, a browser logs a warning for a close during the handshake, so defer it.
+    close(...parameters) {
+      this.isCloseRequested = true;
+      if (this.readyState !== this.CONNECTING) {
+        super.close(...parameters);
+      }
     }
   };
 

@@ -13,8 +13,9 @@ const runDatabaseCommand = (name, databaseUrl) =>
     env: { DATABASE_URL: databaseUrl },
   });
 
-const runServerCommand = ([tool, ...parameters], databaseUrl) =>
+const runServerCommand = ([tool, ...parameters], databaseUrl, options) =>
   runCommand([getPythonTool(tool), ...parameters], {
+    ...options,
     cwd: SERVER_DIRECTORY,
     env: { DATABASE_URL: databaseUrl },
   });
@@ -40,12 +41,14 @@ const importFiles = (databaseUrl, directory) =>
   runServerCommand(['storeyline', 'import', directory], databaseUrl);
 
 function importSampleData(databaseUrl) {
+  console.log('Importing the sample data...');
   const directory = mkdtempSync(path.join(tmpdir(), 'storeyline-sample-'));
   try {
     runCommand([getPythonTool('python'), '-m', 'dev.sample_data', directory]);
     runServerCommand(
       ['storeyline', 'import', '--sample', directory],
       databaseUrl,
+      { capturesOutput: true },
     );
   } finally {
     rmSync(directory, { recursive: true });
