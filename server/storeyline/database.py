@@ -1,6 +1,6 @@
 """Engine construction, the declarative base and the per-request session."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import AsyncIterator, Callable
 from typing import Annotated, TypeVar
 
 from fastapi import Depends
@@ -60,16 +60,21 @@ def create_database_engine(database_url: str) -> Engine:
     )
 
 
-def open_session(request: Request) -> Iterator[Session]:
+async def open_session(request: Request) -> AsyncIterator[Session]:
     """Yield a session that commits on success and rolls back on an exception.
 
     All queries of a read request see one snapshot, even if an import commits between them.
     """
     state = request.app.state
     is_read = request.method in ("GET", "HEAD")
-    session_factory = state.snapshot_session_factory if is_read else state.session_factory
-    with session_factory.begin() as session:
+    # A session connects on its first query, so creating it needs no thread.
+    session = state.snapshot_session_factory() if is_read else state.session_factory()
+    try:
         yield session
+        await run_in_threadpool(session.commit)
+    except BaseException:
+        await run_in_threadpool(session.close)
+        raise
 
 
 # scope="function" commits before the response is sent, so a failed commit is never a 200.
