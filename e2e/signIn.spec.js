@@ -59,11 +59,10 @@ test('a new code can be sent once the countdown ends', async ({
   page,
 }) => {
   await requestCode(page, inbox);
-  const resendButton = page.getByRole('button', { name: 'Send a new code' });
-  await expect(resendButton).toBeDisabled();
+  await expect(page.getByRole('timer')).toContainText('New code in');
 
   await device.setConditions({ fixedTime: Date.now() + 31_000 });
-  await resendButton.click();
+  await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(page.getByText('New code sent')).toBeVisible();
   await page.getByLabel('Sign-in code').fill(await inbox.readCode());
 

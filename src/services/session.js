@@ -24,6 +24,9 @@ export const createSession = ({
   const enterGuestMode = () =>
     Promise.all([clearCredentials(), userData.switchUser(null)]);
 
+  // An invalid token that stays in the keychain is rejected again at the next start.
+  const dropInvalidCredentials = () => enterGuestMode().catch(() => {});
+
   const sendAuthRequest = async (path, body) =>
     (await httpClient.sendRequest({ method: 'POST', path, body, token: null }))
       .body;
@@ -101,7 +104,15 @@ export const createSession = ({
       isDeletingAccount = true;
       try {
         await httpClient.sendRequest({ method: 'DELETE', path: '/account' });
-        await enterGuestMode();
+        await dropInvalidCredentials();
+      } catch (error) {
+        if (error.status === 401) {
+          enqueueToast(
+            "Your account wasn't deleted, because you were signed out. Sign in and try again.",
+            'error',
+          );
+        }
+        throw error;
       } finally {
         isDeletingAccount = false;
       }
@@ -120,8 +131,7 @@ export const createSession = ({
           'notice',
         );
       }
-      // A token that stays in the keychain is rejected again at the next start.
-      await enterGuestMode().catch(() => {});
+      await dropInvalidCredentials();
     },
   };
 };

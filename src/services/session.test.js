@@ -284,6 +284,17 @@ describe('deleting the account', () => {
     expect(owners).toEqual([{ owner_id: 'guest' }]);
   });
 
+  test('with an expired token says that nothing was deleted', async () => {
+    await device.signIn();
+    api.accounts.revokeTokens(TEST_EMAIL);
+
+    await expect(session.deleteAccount()).rejects.toThrow('status 401');
+
+    expect(device.listToastMessages()).toEqual([
+      expect.stringContaining("wasn't deleted"),
+    ]);
+  });
+
   test('changes nothing when the server cannot be reached', async () => {
     await device.signIn();
     await createPortfolio('Private');

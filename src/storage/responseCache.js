@@ -2,13 +2,11 @@
 import { MAX_CACHE_BYTES } from '../constants/limits';
 
 const EVICTION_PAGE_SIZE = 16;
+// An eviction frees this share of the limit beyond what it needs, so that a
+// run of small writes pays for one eviction.
+const EVICTION_HEADROOM_RATIO = 0.0005;
 
 const countBytes = text => new TextEncoder().encode(text).length;
-
-const buildDeleteStatements = key => [
-  { sql: 'DELETE FROM entries WHERE key = ?', params: [key] },
-  { sql: 'DELETE FROM payloads WHERE key = ?', params: [key] },
-];
 
 const readSizeBytes = async (database, key) => {
   const [row] = await database.execute(
@@ -18,29 +16,31 @@ const readSizeBytes = async (database, key) => {
   return row?.size_bytes ?? 0;
 };
 
-/** Selects the least recently used entries that together free `excessBytes`. */
-const selectEvictions = async ({ database, excessBytes, retainedKey }) => {
-  const keys = [];
+/** Plans the removal of the least recently used entries that together free `targetBytes`. */
+const planEviction = async ({ database, targetBytes, replacedKey }) => {
   let freedBytes = 0;
   let lastUseOrder = 0;
-  while (freedBytes < excessBytes) {
+  while (freedBytes < targetBytes) {
     const rows = await database.execute(
-      `SELECT key, size_bytes, use_order FROM entries
+      `SELECT size_bytes, use_order FROM entries
        WHERE use_order > ? AND key <> ? ORDER BY use_order LIMIT ?`,
-      [lastUseOrder, retainedKey, EVICTION_PAGE_SIZE],
+      [lastUseOrder, replacedKey, EVICTION_PAGE_SIZE],
     );
     if (rows.length === 0) {
       break;
     }
     for (const row of rows) {
-      if (freedBytes < excessBytes) {
-        keys.push(row.key);
+      if (freedBytes < targetBytes) {
         freedBytes += row.size_bytes;
         lastUseOrder = row.use_order;
       }
     }
   }
-  return { keys, freedBytes };
+  const statements = [
+    'DELETE FROM payloads WHERE key IN (SELECT key FROM entries WHERE use_order <= ?)',
+    'DELETE FROM entries WHERE use_order <= ?',
+  ].map(sql => ({ sql, params: [lastUseOrder] }));
+  return { statements, freedBytes };
 };
 
 /**
@@ -82,14 +82,18 @@ export const createResponseCache = ({
       }
       const totalBytes =
         usage.sizeBytes + sizeBytes - (await readSizeBytes(database, key));
-      const evictions = await selectEvictions({
-        database,
-        excessBytes: totalBytes - maxBytes,
-        retainedKey: key,
-      });
+      const headroomBytes = Math.floor(maxBytes * EVICTION_HEADROOM_RATIO);
+      const eviction =
+        totalBytes > maxBytes
+          ? await planEviction({
+              database,
+              targetBytes: totalBytes - maxBytes + headroomBytes,
+              replacedKey: key,
+            })
+          : { statements: [], freedBytes: 0 };
       usage.useOrder += 1;
       await database.executeBatch([
-        ...evictions.keys.flatMap(buildDeleteStatements),
+        ...eviction.statements,
         {
           sql: `INSERT OR REPLACE INTO entries
                 (key, etag, fetched_at, size_bytes, use_order, is_project)
@@ -108,7 +112,7 @@ export const createResponseCache = ({
           params: [key, payload],
         },
       ]);
-      usage.sizeBytes = totalBytes - evictions.freedBytes;
+      usage.sizeBytes = totalBytes - eviction.freedBytes;
       return true;
     }, false),
 
@@ -124,7 +128,10 @@ export const createResponseCache = ({
   removeEntry: key =>
     runExclusive(async ({ database, usage }) => {
       const sizeBytes = await readSizeBytes(database, key);
-      await database.executeBatch(buildDeleteStatements(key));
+      await database.executeBatch([
+        { sql: 'DELETE FROM entries WHERE key = ?', params: [key] },
+        { sql: 'DELETE FROM payloads WHERE key = ?', params: [key] },
+      ]);
       usage.sizeBytes -= sizeBytes;
     }),
 

@@ -22,6 +22,8 @@ const DatasetSummary = ({ dataset }) => {
           label="Projects"
           value={formatNumber(dataset.projectCount)}
         />
+      </MetricTileGrid>
+      <MetricTileGrid>
         <MetricTile
           label="Sales"
           value={formatNumber(dataset.transactionCount)}

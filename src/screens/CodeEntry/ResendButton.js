@@ -1,13 +1,15 @@
 import { useEffect, useState } from 'react';
 
 import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
 import { RESEND_DELAY_SECONDS } from '../../constants/limits';
+import { palette } from '../../constants/tokens';
 import { useServices } from '../../hooks/useServices';
 
 const TICK_MS = 250;
 
 /** Counts down from its mount. It reads the clock, since timers pause while the user is in the mail app. */
-export const ResendButton = ({ isDisabled, ...props }) => {
+export const ResendButton = props => {
   const { clock } = useServices().adapters;
   const [remainingSeconds, setRemainingSeconds] =
     useState(RESEND_DELAY_SECONDS);
@@ -21,17 +23,11 @@ export const ResendButton = ({ isDisabled, ...props }) => {
     return () => clearInterval(timer);
   }, [clock]);
 
-  const isWaiting = remainingSeconds > 0;
-  return (
-    <ActionButton
-      label={
-        isWaiting
-          ? `Send a new code in ${remainingSeconds}s`
-          : 'Send a new code'
-      }
-      variant="plain"
-      isDisabled={isDisabled || isWaiting}
-      {...props}
-    />
+  return remainingSeconds > 0 ? (
+    <AppText color={palette.textOnFill} role="timer">
+      New code in {remainingSeconds}s
+    </AppText>
+  ) : (
+    <ActionButton label="Send a new code" variant="plain" {...props} />
   );
 };

@@ -8,33 +8,42 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { palette, radii, spacing } from '../../constants/tokens';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { useLayout } from '../../hooks/useLayout';
+import { AccountBenefits } from './AccountBenefits';
 
 const MAX_WIDTH = 520;
+const MAX_SPLIT_WIDTH = 940;
 
 /** The card of a sign-in step. It stays near the top, clear of the keyboard. */
 export const AuthLayout = ({ icon, heading, message, footnote, children }) => {
   const isConnected = useIsConnected();
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   return (
-    <ScreenLayout title="Sign in" isScrollable maxWidth={MAX_WIDTH}>
-      <Card style={[styles.card, !isPhone && styles.tabletCard]}>
-        <View style={styles.introduction}>
-          <IconBadge name={icon} size={56} />
-          <AppText variant="title" role="heading" align="center">
-            {heading}
-          </AppText>
-          <AppText color={palette.textOnFill} align="center">
-            {message}
-          </AppText>
+    <ScreenLayout
+      title="Sign in"
+      isScrollable
+      maxWidth={isWide ? MAX_SPLIT_WIDTH : MAX_WIDTH}
+    >
+      <Card isFlush style={[styles.card, !isPhone && styles.tabletCard]}>
+        {isWide && <AccountBenefits />}
+        <View style={[styles.form, !isPhone && styles.tabletForm]}>
+          <View style={styles.introduction}>
+            <IconBadge name={icon} size={56} />
+            <AppText variant="title" role="heading" align="center">
+              {heading}
+            </AppText>
+            <AppText color={palette.textOnFill} align="center">
+              {message}
+            </AppText>
+          </View>
+          {!isConnected && (
+            <NoticeBanner
+              icon="cloud-off-outline"
+              title="Sign-in is unavailable offline"
+              message="You can keep using Storeyline as a guest."
+            />
+          )}
+          {children}
         </View>
-        {!isConnected && (
-          <NoticeBanner
-            icon="cloud-off-outline"
-            title="Sign-in is unavailable offline"
-            message="You can keep using Storeyline as a guest."
-          />
-        )}
-        {children}
       </Card>
       <AppText variant="caption" align="center" style={styles.footnote}>
         {footnote}
@@ -44,8 +53,15 @@ export const AuthLayout = ({ icon, heading, message, footnote, children }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.xl, borderRadius: radii.xl },
-  tabletCard: { marginTop: spacing.lg, padding: spacing.xxxl },
+  card: { flexDirection: 'row', borderRadius: radii.xl },
+  tabletCard: { marginTop: spacing.lg },
+  form: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  tabletForm: { padding: spacing.xxxl },
   introduction: { gap: spacing.sm, alignItems: 'center' },
   footnote: { paddingHorizontal: spacing.xxl },
 });

@@ -37,8 +37,8 @@ export const SignInScreen = ({ navigation }) => {
 
   return (
     <AuthLayout
-      icon="office-building"
-      heading="Your portfolios, on every device"
+      icon="account-circle-outline"
+      heading="Welcome to Storeyline"
       message={`Enter your email and we'll send you a ${SIGN_IN_CODE_LENGTH}-digit code. There's no password to remember.`}
       footnote="New here? The same code creates your account. We use your email only to sign you in."
     >
