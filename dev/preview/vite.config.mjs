@@ -51,6 +51,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // The JSX plugin adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       resolve: { extensions: EXTENSIONS },

@@ -10,10 +10,10 @@ const POLL_INTERVAL_MS = 200;
 const START_TIMEOUT_MS = 180_000;
 const STOP_TIMEOUT_MS = 10_000;
 
-/** Each service leads a process group, so that a signal also reaches its children. */
-function signalProcessGroup(child, signal) {
+/** Each service leads a process group, so that none of its children outlives it. */
+function killProcessGroup(child) {
   try {
-    process.kill(-child.pid, signal);
+    process.kill(-child.pid, 'SIGKILL');
   } catch (error) {
     if (error.code !== 'ESRCH') {
       throw error;
@@ -34,14 +34,14 @@ function startService(service, writeLine) {
       writeLine(`[${service.name}] ${line}`),
     );
   }
-  process.on('exit', () => signalProcessGroup(child, 'SIGKILL'));
+  process.on('exit', () => killProcessGroup(child));
   return { ...service, child, exited: once(child, 'exit') };
 }
 
 async function stopService({ child, exited }) {
-  signalProcessGroup(child, 'SIGTERM');
+  child.kill('SIGTERM');
   await Promise.race([exited, sleep(STOP_TIMEOUT_MS, null, { ref: false })]);
-  signalProcessGroup(child, 'SIGKILL');
+  killProcessGroup(child);
 }
 
 async function isAnswering(url) {

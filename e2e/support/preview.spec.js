@@ -84,3 +84,17 @@ for (const [rule, markup] of Object.entries(INACCESSIBLE_MARKUP)) {
     ]);
   });
 }
+
+test('the inbox receives the code that signs in', async ({
+  inbox,
+  request,
+}) => {
+  const { email } = inbox;
+  await request.post('/api/auth/request', { data: { email } });
+
+  const code = await inbox.readCode();
+
+  await expect(
+    await request.post('/api/auth/verify', { data: { email, code } }),
+  ).toBeOK();
+});
