@@ -18,7 +18,7 @@ SearchText = Annotated[str, Query(alias="q", min_length=2, max_length=100)]
 
 MAX_RESULT_COUNT = 20
 # One edit of a shorter text matches nearly everything.
-MIN_TYPO_LENGTH = 4
+MIN_TYPO_LENGTH = 5
 SYMBOL_WORDS = {"@": "at", "&": "and"}
 
 
