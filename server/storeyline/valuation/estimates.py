@@ -16,8 +16,8 @@ MEDIAN_ERROR_SCORE = 0.75
 RANGE_SCORE = 1.57
 
 # No estimate is given for an area this many times beyond the sold ones, or this uncertain.
-MAX_AREA_RATIO = 2
-MAX_STANDARD_DEVIATION = 0.2
+MAX_AREA_RATIO = 1.75
+MAX_STANDARD_DEVIATION = 0.14
 
 MAX_COMPARABLE_COUNT = 8
 MIN_COMPARABLE_WEIGHT = 0.005

@@ -1,6 +1,7 @@
 """The inputs of the market model: what describes a project and a unit."""
 
-from typing import NamedTuple
+from collections.abc import Sequence
+from typing import Any, NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
@@ -31,12 +32,12 @@ TRAIT_DTYPE = np.dtype(
 
 
 class FeatureGroups(NamedTuple):
-    """Matrices with one row per unit, grouped by how their coefficients vary over time."""
+    """One array per feature, grouped by how their coefficients vary over time."""
 
-    market: NDArray[np.float32]
-    drifting: NDArray[np.float32]
-    district: NDArray[np.float32]
-    constant: NDArray[np.float32]
+    market: Sequence[NDArray[Any]]
+    drifting: Sequence[NDArray[Any]]
+    district: Sequence[NDArray[Any]]
+    constant: Sequence[NDArray[Any]]
 
 
 def compute_project_traits(projects: Records, *, month: int) -> Records:
@@ -60,8 +61,8 @@ def compute_project_traits(projects: Records, *, month: int) -> Records:
     return traits
 
 
-def build_district_columns(traits: Records) -> NDArray[np.bool_]:
-    return np.asarray(traits["district"][:, None] == np.arange(1, DISTRICT_COUNT + 1))
+def list_district_flags(traits: Records) -> list[NDArray[np.bool_]]:
+    return list(np.arange(1, DISTRICT_COUNT + 1)[:, None] == traits["district"])
 
 
 def build_feature_groups(units: Records, project_traits: Records) -> FeatureGroups:
@@ -100,8 +101,13 @@ def build_feature_groups(units: Records, project_traits: Records) -> FeatureGrou
         units["is_resale"],
     ]
     return FeatureGroups(
-        market=np.ones((len(units), 1), np.float32),
-        drifting=np.array(drifting, np.float32).T,
-        district=build_district_columns(traits).astype(np.float32),
-        constant=np.array(constant, np.float32).T,
+        market=[np.ones(len(units))],
+        drifting=drifting,
+        district=list_district_flags(traits),
+        constant=constant,
     )
+
+
+def stack_features(groups: FeatureGroups) -> NDArray[np.float32]:
+    """Return one row per feature and one column per unit, in single precision to save memory."""
+    return np.array([feature for group in groups for feature in group], np.float32)

@@ -6,18 +6,18 @@ walk, and linear trends carry a recent drift on to the month being estimated.
 """
 
 from dataclasses import dataclass
+from itertools import pairwise
 
 import numpy as np
-from scipy import linalg
+from scipy import linalg, sparse
 
 from storeyline.trends.sales import (
     FloatArray,
-    IndexArray,
     Records,
     compute_log_area,
     compute_log_floor,
 )
-from storeyline.valuation.features import FeatureGroups, build_feature_groups
+from storeyline.valuation.features import FeatureGroups, build_feature_groups, stack_features
 
 # The slopes that hold until the sales show otherwise.
 PRIOR_LOG_AREA_SLOPE = -0.09
@@ -60,7 +60,7 @@ class MarketModel:
 
     def predict_log_psf(self, units: Records, project_traits: Records) -> FloatArray:
         """Return each unit's log psf, relative to its project's price level."""
-        features = np.hstack(build_feature_groups(units, project_traits))
+        features = stack_features(build_feature_groups(units, project_traits)).T
         coefficients = self.coefficients[units["month"] - self.first_month]
         return np.asarray(compute_prior_log_psf(units) + (features * coefficients).sum(axis=1))
 
@@ -86,43 +86,33 @@ def build_drift_curves(month_count: int, prior: DriftPrior) -> FloatArray:
     )
 
 
-def build_time_curves(month_count: int, groups: FeatureGroups) -> tuple[FloatArray, IndexArray]:
-    """Return every parameter's time curve as a column, and the feature that it multiplies."""
+def list_feature_curves(month_count: int, groups: FeatureGroups) -> list[FloatArray]:
+    """Return each feature's time curves. Every curve has one parameter in the regression."""
     curves_by_group = [
         build_drift_curves(month_count, MARKET_DRIFT),
         build_drift_curves(month_count, FEATURE_DRIFT),
         np.arange(month_count)[:, None] * DISTRICT_MONTHLY_TREND_PRIOR,
         np.full((month_count, 1), CONSTANT_PRIOR),
     ]
-    curves_by_feature = [
-        curves
-        for group, curves in zip(groups, curves_by_group, strict=True)
-        for _ in range(group.shape[1])
-    ]
-    curve_counts = [curves.shape[1] for curves in curves_by_feature]
-    return np.hstack(curves_by_feature), np.repeat(np.arange(len(curve_counts)), curve_counts)
+    return [curves for group, curves in zip(groups, curves_by_group, strict=True) for _ in group]
 
 
 class MarketRegression:
-    """Holds the features month by month, so that the full design matrix is never built."""
+    """Sums features by month before it applies the curves, so no design matrix is built."""
 
     def __init__(self, sales: Records, project_traits: Records, *, target_month: int) -> None:
-        self.first_month = int(sales["month"].min())
+        """`sales` is ordered by month, then by project."""
+        self.first_month = int(sales["month"][0])
         self.project_count = len(project_traits)
         self.project_indexes = sales["project_index"].astype(np.intp)
         self.targets = sales["log_psf"] - compute_prior_log_psf(sales)
-        month_indexes = sales["month"] - self.first_month
+        self.month_indexes = sales["month"] - self.first_month
         month_count = target_month - self.first_month + 1
-        self.rows_by_month = [
-            np.flatnonzero(month_indexes == index) for index in range(month_count)
-        ]
-        self.features_by_month = [
-            np.hstack(build_feature_groups(sales[rows], project_traits))
-            for rows in self.rows_by_month
-        ]
-        self.curves, self.curve_features = build_time_curves(
-            month_count, build_feature_groups(sales[:0], project_traits)
-        )
+        month_bounds = np.searchsorted(self.month_indexes, np.arange(month_count + 1))
+        self.month_slices = [slice(start, stop) for start, stop in pairwise(month_bounds)]
+        groups = build_feature_groups(sales, project_traits)
+        self.features = stack_features(groups)
+        self.feature_curves = list_feature_curves(month_count, groups)
 
     def sum_by_project(self, values: FloatArray) -> FloatArray:
         return np.bincount(self.project_indexes, values, self.project_count).astype(np.float64)
@@ -131,51 +121,69 @@ class MarketRegression:
         weighted_sums = self.sum_by_project(values * weights)[self.project_indexes]
         return values - weighted_sums / self.sum_by_project(weights)[self.project_indexes]
 
+    def sum_design_by_project(self, weights: FloatArray) -> FloatArray:
+        """Return the weighted sum of the design matrix's rows for each project."""
+        # A cell is a run of sales of one project in one month.
+        cell_keys = self.month_indexes * self.project_count + self.project_indexes
+        cell_starts = np.flatnonzero(np.diff(cell_keys, prepend=-1))
+        cells = (self.project_indexes[cell_starts], self.month_indexes[cell_starts])
+        shape = (self.project_count, len(self.month_slices))
+        return np.hstack(
+            [
+                sparse.coo_array((np.add.reduceat(feature * weights, cell_starts), cells), shape)
+                @ curves
+                for feature, curves in zip(self.features, self.feature_curves, strict=True)
+            ]
+        )
+
     def fit_coefficients(self, weights: FloatArray) -> FloatArray:
         """Solve the weighted normal equations with the project effects eliminated."""
-        parameter_count = len(self.curve_features)
-        gram_matrix = np.zeros((parameter_count, parameter_count))
-        moments = np.zeros(parameter_count)
-        project_sums = np.zeros((self.project_count, parameter_count))
         centred_targets = self.subtract_project_means(self.targets, weights)
-        selection = self.curve_features
-        for rows, features, curve_values in zip(
-            self.rows_by_month, self.features_by_month, self.curves, strict=True
-        ):
-            weighted = features * weights[rows, None]
-            feature_products = (features.T @ weighted)[selection][:, selection]
-            gram_matrix += feature_products * np.outer(curve_values, curve_values)
-            moments += (centred_targets[rows] @ weighted)[selection] * curve_values
-            # A month's rows are ordered by project.
-            projects, starts = np.unique(self.project_indexes[rows], return_index=True)
-            project_sums[projects] += np.add.reduceat(weighted, starts)[:, selection] * curve_values
+        monthly_products, monthly_moments = [], []
+        for rows in self.month_slices:
+            root_weights = np.sqrt(weights[rows])
+            scaled_features = self.features[:, rows] * root_weights
+            monthly_products.append(scaled_features @ scaled_features.T)
+            monthly_moments.append(scaled_features @ (centred_targets[rows] * root_weights))
 
+        all_curves = np.hstack(self.feature_curves)
+        curve_counts = [curves.shape[1] for curves in self.feature_curves]
+        moments = (np.repeat(monthly_moments, curve_counts, axis=1) * all_curves).sum(axis=0)
+        products_by_feature = np.stack(monthly_products, axis=1)
+        gram_matrix = np.vstack(
+            [
+                curves.T @ (np.repeat(products, curve_counts, axis=1) * all_curves)
+                for curves, products in zip(self.feature_curves, products_by_feature, strict=True)
+            ]
+        )
         project_weights = self.sum_by_project(weights)
         has_sales = project_weights > 0
-        scaled_sums = project_sums[has_sales] / np.sqrt(project_weights[has_sales, None])
-        gram_matrix += SALE_NOISE**2 * np.eye(parameter_count) - scaled_sums.T @ scaled_sums
+        project_sums = self.sum_design_by_project(weights)[has_sales]
+        project_sums /= np.sqrt(project_weights[has_sales, None])
+        gram_matrix += SALE_NOISE**2 * np.eye(len(moments)) - project_sums.T @ project_sums
         parameters = linalg.cho_solve(linalg.cho_factor(gram_matrix), moments)
-        feature_starts = np.unique(selection, return_index=True)[1]
-        return np.asarray(np.add.reduceat(self.curves * parameters, feature_starts, axis=1))
+        feature_starts = np.cumsum(curve_counts) - curve_counts
+        return np.asarray(np.add.reduceat(all_curves * parameters, feature_starts, axis=1))
 
     def compute_residuals(self, coefficients: FloatArray) -> FloatArray:
         """Return log psf less the model's prediction. A residual includes its project's level."""
-        residuals = np.array(self.targets, np.float64)
-        for rows, features, month_coefficients in zip(
-            self.rows_by_month, self.features_by_month, coefficients, strict=True
-        ):
-            residuals[rows] -= features @ month_coefficients
-        return residuals
+        predictions = [
+            month_coefficients @ self.features[:, rows]
+            for rows, month_coefficients in zip(self.month_slices, coefficients, strict=True)
+        ]
+        return np.asarray(self.targets - np.concatenate(predictions))
 
 
 def fit_market_model(
     sales: Records, project_traits: Records, *, target_month: int
 ) -> tuple[MarketModel, FloatArray]:
     """Fit to `sales`, which are ordered by project; return the model and each sale's residual."""
+    by_month = np.argsort(sales["month"], kind="stable")
+    sales = sales[by_month]
     regression = MarketRegression(sales, project_traits, target_month=target_month)
     weights = np.where(sales["is_new"], NEW_SALE_WEIGHT, 1.0)
     residuals = regression.compute_residuals(regression.fit_coefficients(weights))
     deviations = regression.subtract_project_means(residuals, weights)
     coefficients = regression.fit_coefficients(weights / (1 + (deviations / OUTLIER_RESIDUAL) ** 2))
-    model = MarketModel(regression.first_month, coefficients)
-    return model, regression.compute_residuals(coefficients)
+    residuals[by_month] = regression.compute_residuals(coefficients)
+    return MarketModel(regression.first_month, coefficients), residuals

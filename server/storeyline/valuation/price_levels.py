@@ -7,7 +7,7 @@ import numpy as np
 from scipy.spatial import KDTree
 
 from storeyline.trends.sales import FloatArray, PricedSales, Records
-from storeyline.valuation.features import build_district_columns
+from storeyline.valuation.features import list_district_flags
 
 # Singapore is on the equator, so this holds for latitude and longitude alike.
 KM_PER_DEGREE = 111.2
@@ -33,7 +33,7 @@ def regress_levels_on_traits(
             np.exp(traits["log_age"]),
             traits["log_age"] * traits["is_freehold"],
             np.log1p(sale_counts),
-            build_district_columns(traits),
+            *list_district_flags(traits),
         ]
     )
     mean_level = np.average(levels, weights=weights)
