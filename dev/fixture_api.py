@@ -12,7 +12,7 @@ from fastapi import Depends, FastAPI, Header, Response
 from fastapi.responses import JSONResponse
 
 from storeyline.application import create_unconfigured_app
-from storeyline.error_handlers import register_error_handlers
+from storeyline.error_handlers import build_error_response
 from storeyline.errors import ApiError, UnauthorizedError
 
 JsonSchema = dict[str, Any]
@@ -82,7 +82,7 @@ async def apply_fault(
 
 def create_app() -> FastAPI:
     app = FastAPI(title="Fixture API", dependencies=[Depends(apply_fault)])
-    register_error_handlers(app)
+    app.add_exception_handler(ApiError, lambda request, error: build_error_response(error))
     for path, operations in OPENAPI_DOCUMENT["paths"].items():
         for method, operation in operations.items():
             app.add_api_route(path, create_endpoint(operation), methods=[method])
