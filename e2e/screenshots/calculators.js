@@ -1,18 +1,12 @@
 import {
   fillDate,
   fillFields,
-  getHeadline,
   openCalculator,
+  scrollToResult,
 } from '../steps/calculators';
 import { expect } from '../support/fixtures';
 
 const PRICE = { Price: '1800000' };
-
-/** Brings the result into view where it sits below the form. */
-const scrollToResult = page =>
-  getHeadline(page).evaluate(element =>
-    element.parentElement.scrollIntoView({ block: 'start' }),
-  );
 
 const showMortgage = async ({ page }) => {
   await openCalculator(page, 'Mortgage');
@@ -53,9 +47,9 @@ const showSellerDuty = async ({ page }) => {
   });
 };
 
-const buildResultScene = showCalculator => async context => {
-  await showCalculator(context);
-  await scrollToResult(context.page);
+const buildResultScene = showCalculator => async fixtures => {
+  await showCalculator(fixtures);
+  await scrollToResult(fixtures.page);
 };
 
 export const scenes = {
@@ -74,16 +68,16 @@ export const scenes = {
   'mortgage-form': showMortgage,
   mortgage: buildResultScene(showMortgage),
 
-  'mortgage-table': async context => {
-    await showMortgage(context);
-    await context.page.getByRole('radio', { name: 'Table' }).click();
+  'mortgage-table': async fixtures => {
+    await showMortgage(fixtures);
+    await fixtures.page.getByRole('radio', { name: 'Table' }).click();
   },
 
   'rental-yield': buildResultScene(showRentalYield),
 
-  'rental-yield-options': async context => {
-    await showRentalYield(context);
-    await context.page.getByRole('button', { name: 'More options' }).click();
+  'rental-yield-options': async fixtures => {
+    await showRentalYield(fixtures);
+    await fixtures.page.getByRole('button', { name: 'More options' }).click();
   },
 
   'buying-costs': buildResultScene(showBuyingCosts),

@@ -1,3 +1,5 @@
+/** Steps on the Calculators screen. */
+
 /** Opens the Calculators screen from More, on the tab named `tabName`. */
 export async function openCalculator(page, tabName) {
   await page.getByRole('tab', { name: 'More' }).click();
@@ -22,3 +24,9 @@ export async function fillDate(page, label, { day, month, year }) {
 
 export const getHeadline = page =>
   page.getByTestId('headline-figure').filter({ visible: true });
+
+/** Brings the result into view where it sits below the form. */
+export const scrollToResult = page =>
+  getHeadline(page).evaluate(element =>
+    element.scrollIntoView({ block: 'start' }),
+  );

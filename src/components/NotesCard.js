@@ -6,7 +6,7 @@ import { ListRow } from './ListRow';
 /** Explanatory `notes` (`{icon, title, detail}`). `isStretched` fills the rest of a sidebar. */
 export const NotesCard = ({ title, notes, isStretched = false }) => (
   <Card title={title} style={isStretched && styles.stretched}>
-    <View>
+    <View style={styles.notes}>
       {notes.map(note => (
         <ListRow key={note.title} {...note} />
       ))}
@@ -15,5 +15,6 @@ export const NotesCard = ({ title, notes, isStretched = false }) => (
 );
 
 const styles = StyleSheet.create({
+  notes: { flexGrow: 1, justifyContent: 'space-around' },
   stretched: { flexGrow: 1 },
 });

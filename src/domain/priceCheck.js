@@ -20,11 +20,12 @@ import { joinParts } from './labels';
 import { convertArea, convertAreaToSqft, getAreaUnitLabel } from './units';
 
 export const VALUATION_NOTICE =
-  'An estimate from recorded sales, not a formal valuation. It cannot see renovation, facing or view.';
+  'An estimate from recorded sales, not a formal valuation.';
 
 const MIN_AREA_SQFT = 100;
 const MAX_AREA_SQFT = 100_000;
 const MAX_SIZE_OPTION_COUNT = 9;
+const PRICE_STEP = 1000;
 const FLOOR_MESSAGE = 'Enter a floor from 1 to 100';
 
 /** The form's schema. `area` is in the area unit that belongs to `unit`. */
@@ -71,6 +72,17 @@ export const listSizeOptions = (soldSizes, unit) => {
 export const resolveAreaSqft = ({ area, unit, soldSizes }) =>
   soldSizes.find(areaSqft => roundArea(areaSqft, unit) === area) ??
   Math.round(convertAreaToSqft(area, unit));
+
+const roundPrice = price =>
+  price === null ? null : Math.round(price / PRICE_STEP) * PRICE_STEP;
+
+/** Rounds the estimate and its range to PRICE_STEP, since more digits would overstate the accuracy. */
+export const roundEstimate = estimate => ({
+  ...estimate,
+  estimatedPrice: roundPrice(estimate.estimatedPrice),
+  lowPrice: roundPrice(estimate.lowPrice),
+  highPrice: roundPrice(estimate.highPrice),
+});
 
 /**
  * Positions along the gauge, from 0 to 1. The range is the middle half of the track, and an asking
@@ -123,7 +135,7 @@ export const describeEstimatedHome = ({ areaSqft, floor }, unit) =>
   ]);
 
 export const describeTypicalError = ({ typicalErrorPct }) =>
-  `Half of such estimates miss the sale price by less than ${formatPercent(typicalErrorPct, 1)}.`;
+  `Typical error ${formatPercent(typicalErrorPct, 1)}: half of such estimates are closer than that.`;
 
 /** Returns `{title, message}` for an estimate that has an `unavailableReason`. */
 export const describeUnavailableEstimate = (estimate, unit) => {

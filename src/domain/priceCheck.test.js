@@ -8,6 +8,7 @@ import {
   listSizeOptions,
   listSoldSizes,
   resolveAreaSqft,
+  roundEstimate,
 } from './priceCheck';
 
 const ESTIMATE = {
@@ -86,6 +87,15 @@ describe('the form', () => {
   test('bounds the size in square metres under psm', () => {
     expect(listInvalidFields({ area: '59' }, 'psm')).toEqual([]);
   });
+});
+
+test('an estimate and its range are rounded to the thousand', () => {
+  const estimate = {
+    lowPrice: 899_600,
+    estimatedPrice: 1_000_499,
+    highPrice: 1_100_001,
+  };
+  expect(roundEstimate(estimate)).toEqual(ESTIMATE);
 });
 
 describe('the gauge', () => {

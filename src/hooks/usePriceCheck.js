@@ -7,6 +7,7 @@ import {
   listSoldSizes,
   resolveAreaSqft,
   roundArea,
+  roundEstimate,
 } from '../domain/priceCheck';
 import { buildProjectPath } from '../services/projectRequests';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -30,8 +31,8 @@ const useEstimate = (projectPath, home) => {
 
 /**
  * The form and the requests of "Check a price". The parameters are the route's; all but
- * `projectId` are optional and prefill the form. `isOutdated` is true while `estimateQuery` still
- * holds the estimate for the previous size or floor.
+ * `projectId` are optional and prefill the form. `isOutdated` is true while `estimate` is still
+ * the one for the previous size or floor.
  */
 export const usePriceCheck = ({ projectId, areaSqft, floor, askingPrice }) => {
   const unit = useUnit();
@@ -67,6 +68,7 @@ export const usePriceCheck = ({ projectId, areaSqft, floor, askingPrice }) => {
     projectQuery,
     salesQuery,
     estimateQuery,
+    estimate: estimateQuery.data && roundEstimate(estimateQuery.data),
     isOutdated,
   };
 };

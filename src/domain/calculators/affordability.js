@@ -35,11 +35,9 @@ export const calculateAffordability = inputs => {
     calculateBuyingCosts({ ...inputs, price, maxLoan });
 
   const hasSavings = savings !== undefined;
-  const maxPrice = findHighestPrice(price =>
-    hasSavings
-      ? calculateCosts(price).cashNeeded <= savings
-      : price * MAX_LOAN_PCT <= maxLoan * 100,
-  );
+  const maxPrice = hasSavings
+    ? findHighestPrice(price => calculateCosts(price).cashNeeded <= savings)
+    : Math.min(MAX_PRICE, Math.ceil((maxLoan * 100) / MAX_LOAN_PCT));
   const costs = calculateCosts(maxPrice);
   const incomeLimit = maxLoan < tdsrLoan ? 'msr' : 'tdsr';
   const lowestLimit =

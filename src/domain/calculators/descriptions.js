@@ -21,7 +21,14 @@ export const describeAdditionalDuty = ({ additionalDutyRatePct }) =>
 export const describeLoanAgeRule = (inputs, { isLongLoan, loanPct }) => {
   const { maxStandardTenureYears, maxStandardEndAge } = LOAN_TO_VALUE;
   if (isLongLoan) {
-    return `A loan of over ${maxStandardTenureYears} years, or one that runs past age ${maxStandardEndAge}, is limited to ${loanPct}% of the price. Try a shorter tenure under More options.`;
+    const yearCount = Math.min(
+      maxStandardTenureYears,
+      maxStandardEndAge - (inputs.age ?? 0),
+    );
+    const rule = `A loan that runs over ${maxStandardTenureYears} years or past age ${maxStandardEndAge} is limited to ${loanPct}% of the price.`;
+    return yearCount > 0
+      ? `${rule} A tenure of up to ${formatCount(yearCount, 'year')} lifts that limit.`
+      : rule;
   }
   return inputs.age === undefined && inputs.buyerProfile !== 'entity'
     ? `This assumes you are ${maxStandardEndAge - inputs.tenureYears} or younger, so that the loan ends by age ${maxStandardEndAge}.`

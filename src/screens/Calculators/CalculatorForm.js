@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -6,
   },
-  cell: { paddingHorizontal: 6 },
+  cell: { flexGrow: 1, paddingHorizontal: 6 },
 });

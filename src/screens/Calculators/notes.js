@@ -54,7 +54,7 @@ export const BUYING_COSTS_NOTES = [
   {
     icon: 'home-group',
     title: 'Homes and loans differ',
-    detail: 'Homes set the additional duty. Loans set the limit.',
+    detail: 'Homes set the duty; loans set the limit.',
   },
 ];
 

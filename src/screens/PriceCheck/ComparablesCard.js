@@ -113,7 +113,9 @@ export const ComparablesCard = ({ estimate: { comparables, saleCount } }) => {
       {isPhone ? (
         rows.map((row, index) => <ComparableItem key={index} row={row} />)
       ) : (
-        <StaticTable columns={COLUMNS} rows={rows} rowTestID={ROW_TEST_ID} />
+        <View style={styles.table}>
+          <StaticTable columns={COLUMNS} rows={rows} rowTestID={ROW_TEST_ID} />
+        </View>
       )}
     </Card>
   );
@@ -121,6 +123,7 @@ export const ComparablesCard = ({ estimate: { comparables, saleCount } }) => {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  table: { paddingTop: spacing.sm },
   item: {
     gap: spacing.sm,
     paddingTop: spacing.md,

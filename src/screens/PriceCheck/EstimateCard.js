@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeadlineFigure } from '../../components/HeadlineFigure';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { spacing } from '../../constants/tokens';
+import { palette, spacing } from '../../constants/tokens';
 import { formatMonth } from '../../domain/dates';
 import { formatPriceRate, formatSgd } from '../../domain/format';
 import { joinParts } from '../../domain/labels';
@@ -61,10 +61,11 @@ export const EstimateCard = ({ project, estimate, askingPrice }) => {
         )}
       </View>
       <RangeGauge estimate={estimate} askingPrice={askingPrice} />
-      <View style={isPhone ? styles.column : styles.row}>
-        <AppText variant="caption" style={!isPhone && styles.fill}>
-          {describeTypicalError(estimate)} {VALUATION_NOTICE}
-        </AppText>
+      <View style={[isPhone ? styles.column : styles.row, styles.footer]}>
+        <View style={!isPhone && styles.fill}>
+          <AppText variant="caption">{describeTypicalError(estimate)}</AppText>
+          <AppText variant="caption">{VALUATION_NOTICE}</AppText>
+        </View>
         <ActionButton
           label="Buying costs"
           icon="receipt-text-outline"
@@ -79,5 +80,10 @@ export const EstimateCard = ({ project, estimate, askingPrice }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   column: { gap: spacing.md },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
   fill: { flex: 1 },
 });

@@ -48,9 +48,9 @@ export const EstimateResult = ({
   project,
   form,
   estimateQuery,
+  estimate,
   isOutdated,
 }) => {
-  const estimate = estimateQuery.data;
   if (form.inputs === null) {
     const { area, floor, askingPrice } = form.errors;
     return (

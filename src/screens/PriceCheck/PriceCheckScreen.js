@@ -28,6 +28,12 @@ const METHOD_NOTES = [
     title: 'A likely range',
     detail: 'About 8 in 10 homes sell inside it.',
   },
+  {
+    icon: 'eye-off-outline',
+    title: 'What it cannot see',
+    detail:
+      'Renovation, facing and view, which can put a fair price outside the range.',
+  },
 ];
 
 const PriceCheckBody = ({ project, priceCheck }) =>
@@ -48,7 +54,7 @@ export const PriceCheckScreen = ({ route }) => {
   const priceCheck = usePriceCheck(route.params);
   const { projectQuery, salesQuery, estimateQuery, isOutdated } = priceCheck;
   const project = projectQuery.data;
-  const estimatedPrice = estimateQuery.data?.estimatedPrice ?? null;
+  const estimatedPrice = priceCheck.estimate?.estimatedPrice ?? null;
   const queries = [projectQuery, salesQuery, estimateQuery];
 
   const footer = isPhone && estimatedPrice !== null && (

@@ -1,50 +1,61 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ChartLegend } from '../../components/charts/ChartLegend';
 import { palette, radii, spacing } from '../../constants/tokens';
 import { formatSgd } from '../../domain/format';
 import { buildGaugeGeometry } from '../../domain/priceCheck';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 
 const TRACK_HEIGHT = 14;
 const MARKER_SIZE = 22;
 
-/** Sits at `position` (0 to 1) of the row's width, and never past either end. */
-const Positioned = ({ position, style, children }) => (
-  <View style={[styles.positioned, style]}>
-    <View style={{ flexGrow: position }} />
-    {children}
-    <View style={{ flexGrow: 1 - position }} />
-  </View>
-);
+const LEGEND_ITEMS = [
+  { label: 'Likely range (80%)', color: palette.chartBar, shape: 'dot' },
+  { label: 'Estimate', color: palette.chartLine, shape: 'dot' },
+];
 
-const ScaleLabel = ({ title, detail }) => (
-  <View style={styles.scaleLabel}>
-    <AppText variant="numberStrong">{title}</AppText>
-    <AppText variant="caption">{detail}</AppText>
-  </View>
-);
+/** Centres its child on `position` (0 to 1) of the row, but never past either end. */
+const Positioned = ({ position, style, children }) => {
+  const [rowSize, handleRowLayout] = useMeasuredSize();
+  const [childSize, handleChildLayout] = useMeasuredSize();
+  const rowWidth = rowSize?.width ?? 0;
+  const childWidth = childSize?.width ?? 0;
+  const centredLeft = position * rowWidth - childWidth / 2;
+  const left = Math.max(0, Math.min(centredLeft, rowWidth - childWidth));
+  return (
+    <View onLayout={handleRowLayout} style={[styles.positioned, style]}>
+      <View onLayout={handleChildLayout} style={{ left }}>
+        {children}
+      </View>
+    </View>
+  );
+};
 
 /** The 80% range on a track, with a tick at the estimate and a marker at the asking price. */
 export const RangeGauge = ({ estimate, askingPrice }) => {
   const { lowPrice, highPrice } = estimate;
   const geometry = buildGaugeGeometry(estimate, askingPrice);
   const hasAskingPrice = geometry.asking !== null;
-  const marker = hasAskingPrice
+  const callout = hasAskingPrice
     ? { position: geometry.asking, label: `Asking ${formatSgd(askingPrice)}` }
-    : { position: geometry.estimate, label: 'Estimate' };
+    : {
+        position: geometry.estimate,
+        label: formatSgd(estimate.estimatedPrice),
+      };
   const summary = `80% range from ${formatSgd(lowPrice)} to ${formatSgd(highPrice)}.`;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={hasAskingPrice ? `${summary} ${marker.label}.` : summary}
+      aria-label={hasAskingPrice ? `${summary} ${callout.label}.` : summary}
       style={styles.gauge}
     >
-      <Positioned position={marker.position}>
+      <Positioned position={callout.position}>
         <View style={styles.callout}>
           <AppText variant="label" color={palette.textInverse}>
-            {marker.label}
+            {callout.label}
           </AppText>
         </View>
       </Positioned>
@@ -59,17 +70,23 @@ export const RangeGauge = ({ estimate, askingPrice }) => {
         <Positioned position={geometry.estimate} style={styles.overlay}>
           <View style={styles.estimateTick} />
         </Positioned>
-        <Positioned position={marker.position} style={styles.overlay}>
-          <View style={styles.marker} />
-        </Positioned>
+        {hasAskingPrice && (
+          <Positioned position={geometry.asking} style={styles.overlay}>
+            <View style={styles.marker} />
+          </Positioned>
+        )}
       </View>
       {/* The range is the middle half of the track, so each label is centred on its bound. */}
       <View style={styles.scale}>
-        <ScaleLabel title={formatSgd(lowPrice)} detail="Low of the 80% range" />
-        <ScaleLabel
-          title={formatSgd(highPrice)}
-          detail="High of the 80% range"
-        />
+        <AppText variant="numberStrong" align="center" style={styles.bound}>
+          {formatSgd(lowPrice)}
+        </AppText>
+        <AppText variant="numberStrong" align="center" style={styles.bound}>
+          {formatSgd(highPrice)}
+        </AppText>
+      </View>
+      <View style={styles.legend}>
+        <ChartLegend items={LEGEND_ITEMS} />
       </View>
     </View>
   );
@@ -94,7 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   belowRange: { backgroundColor: palette.gainTint },
-  range: { backgroundColor: palette.brand },
+  range: { backgroundColor: palette.chartBar },
   aboveRange: { backgroundColor: palette.noticeTint },
   estimateTick: {
     width: 4,
@@ -111,5 +128,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   scale: { flexDirection: 'row' },
-  scaleLabel: { flex: 1, alignItems: 'center' },
+  bound: { flex: 1 },
+  legend: { alignItems: 'center' },
 });
