@@ -4,7 +4,14 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import make_url, text
 
-from tests.support import build_portfolio, request_code, run_concurrently, sign_in, verify_code
+from tests.support import (
+    build_credentials_message,
+    build_portfolio,
+    request_code,
+    run_concurrently,
+    sign_in,
+    verify_code,
+)
 
 
 @pytest.fixture
@@ -65,6 +72,13 @@ def test_outage_gets_503(client, auth_headers, refuse_connections):
 
     outcomes = [(response.status_code, response.json()["code"]) for response in responses]
     assert outcomes == [(503, "database_unavailable")] * 2
+
+
+def test_outage_closes_a_new_socket_as_retryable(client, auth_headers, refuse_connections):
+    with refuse_connections(), client.websocket_connect("/events") as socket:
+        socket.send_json(build_credentials_message(auth_headers))
+
+        assert socket.receive()["code"] == 1013
 
 
 def test_first_request_after_an_outage_succeeds(client, refuse_connections):
