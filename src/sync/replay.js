@@ -96,6 +96,11 @@ export const replayQueue = async ({
 
   const applyWinner = async (row, winner) => {
     const { key, record } = row;
+    if (winner?.id !== key.id) {
+      throw new Error(
+        `The response to the write of ${key.id} is not that record`,
+      );
+    }
     if (!(await writeIfUnedited(row, buildSettledWrite(key, winner)))) {
       await runWrite(database =>
         database.executeBatch([buildServerRecordUpdate(key, winner)]),

@@ -26,6 +26,7 @@ describe.each([
   ['a timeout', () => Promise.reject(new Error('timeout of 15000ms exceeded'))],
   ['a 429', () => ({ status: 429, body: {} })],
   ['a 503', () => ({ status: 503, body: {} })],
+  ['a 200 that is not a record', () => ({ body: { isCaptive: true } })],
   ['a captive portal', () => ({ status: 403, text: '<html>Log in</html>' })],
 ])('after %s', (_, fault) => {
   beforeEach(async () => {

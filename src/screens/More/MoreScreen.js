@@ -1,13 +1,16 @@
+import { useEffect, useState } from 'react';
+
 import { CardColumns } from '../../components/CardColumns';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useLayout } from '../../hooks/useLayout';
 import { usePreparedBy } from '../../hooks/usePreparedBy';
 import { useSession } from '../../hooks/useSession';
-import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { FailedChanges } from './FailedChanges';
 import { RowGroup } from './RowGroup';
 import { SettingsGroup } from './SettingsGroup';
+import { SignOutDialog } from './SignOutDialog';
 
 const summarizePreparedBy = preparedBy =>
   preparedBy
@@ -18,6 +21,11 @@ export const MoreScreen = ({ navigation }) => {
   const { isWide } = useLayout();
   const { user } = useSession();
   const preparedBy = usePreparedBy();
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  // A dialog opened for one account must not reappear for the next.
+  useEffect(() => setOpenDialog(null), [user]);
 
   const toolRows = [
     {
@@ -39,7 +47,22 @@ export const MoreScreen = ({ navigation }) => {
       onPress: () => navigation.navigate('PreparedBy'),
     },
   ];
-  const accountActions = user && <AccountActions user={user} />;
+  const accountRows = [
+    {
+      icon: 'logout',
+      title: 'Sign out',
+      detail: 'Carry on as a guest',
+      onPress: () => setOpenDialog('signOut'),
+    },
+    {
+      icon: 'account-remove-outline',
+      tone: 'loss',
+      title: 'Delete account',
+      detail: 'Remove your account and everything in it',
+      onPress: () => setOpenDialog('deleteAccount'),
+    },
+  ];
+  const accountGroup = user && <RowGroup title="Account" rows={accountRows} />;
 
   return (
     <ScreenLayout
@@ -52,17 +75,23 @@ export const MoreScreen = ({ navigation }) => {
           <>
             <AccountCard />
             <FailedChanges />
-            {isWide && accountActions}
+            {isWide && accountGroup}
           </>
         }
         end={
           <>
             <RowGroup title="Tools" rows={toolRows} />
             <SettingsGroup />
-            {!isWide && accountActions}
+            {!isWide && accountGroup}
           </>
         }
       />
+      {user && openDialog === 'signOut' && (
+        <SignOutDialog onClose={closeDialog} />
+      )}
+      {user && openDialog === 'deleteAccount' && (
+        <DeleteAccountDialog email={user.email} onClose={closeDialog} />
+      )}
     </ScreenLayout>
   );
 };

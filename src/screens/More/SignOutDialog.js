@@ -17,7 +17,7 @@ const describeSignOut = ({ unsentCount, isSending }) => {
   const changes = formatCount(unsentCount, 'change');
   return isSending
     ? `Sending ${changes} to your account…`
-    : `${changes} couldn't be sent to your account. Keep your changes on this device and they will sync the next time you sign in here.`;
+    : `${changes} couldn't be sent to your account. You can keep your changes on this device for the next time you sign in, or discard them.`;
 };
 
 /** Tries to send the queued writes first, and asks what to do with any that remain. */

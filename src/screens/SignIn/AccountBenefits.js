@@ -34,7 +34,9 @@ export const AccountBenefits = () => (
         </View>
       ))}
     </View>
-    <Skyline width={PANEL_WIDTH - spacing.xxl} />
+    <View>
+      <Skyline width={PANEL_WIDTH - spacing.xxl} />
+    </View>
   </HeaderGradient>
 );
 

@@ -31,7 +31,11 @@ export const AuthLayout = ({ icon, heading, message, footnote, children }) => {
             <AppText variant="title" role="heading" align="center">
               {heading}
             </AppText>
-            <AppText color={palette.textOnFill} align="center">
+            <AppText
+              color={palette.textOnFill}
+              align="center"
+              style={styles.message}
+            >
               {message}
             </AppText>
           </View>
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
   },
   tabletForm: { padding: spacing.xxxl },
   introduction: { gap: spacing.sm, alignItems: 'center' },
+  message: { alignSelf: 'stretch' },
   footnote: { paddingHorizontal: spacing.xxl },
 });

@@ -39,7 +39,7 @@ export const SignInScreen = ({ navigation }) => {
     <AuthLayout
       icon="account-circle-outline"
       heading="Welcome to Storeyline"
-      message={`Enter your email and we'll send you a ${SIGN_IN_CODE_LENGTH}-digit code. There's no password to remember.`}
+      message={`Enter your email and we'll send you a ${SIGN_IN_CODE_LENGTH}-digit code.`}
       footnote="New here? The same code creates your account. We use your email only to sign you in."
     >
       <TextField

@@ -1,0 +1,16 @@
+import { useServices } from '../../hooks/useServices';
+import { ConfirmActionDialog } from './ConfirmActionDialog';
+
+export const DeleteAccountDialog = ({ email, onClose }) => {
+  const { session } = useServices();
+  return (
+    <ConfirmActionDialog
+      title="Delete your account?"
+      message={`This deletes ${email} with its portfolios and saved filters, and its reports on this device. It can't be undone.`}
+      confirmLabel="Delete account"
+      successMessage="Account deleted"
+      action={session.deleteAccount}
+      onClose={onClose}
+    />
+  );
+};
