@@ -9,6 +9,12 @@ down_revision = "0002"
 
 def upgrade() -> None:
     op.create_table(
+        "project_volumes",
+        sa.Column("quarter_start", sa.Date(), primary_key=True),
+        sa.Column("project_id", sa.Text(), primary_key=True),
+        sa.Column("volume", sa.Integer(), nullable=False),
+    )
+    op.create_table(
         "trend_points",
         sa.Column("slice_key", sa.Text(), primary_key=True),
         sa.Column("quarter", sa.Text(), primary_key=True),
@@ -34,3 +40,4 @@ def downgrade() -> None:
     op.drop_table("prior_price_levels")
     op.drop_table("market_coefficients")
     op.drop_table("trend_points")
+    op.drop_table("project_volumes")

@@ -5,12 +5,13 @@ from collections.abc import Iterator
 from typing import Any
 
 import numpy as np
-from sqlalchemy import func, select
+from sqlalchemy import Date, DateTime, cast, func, insert, select
 from sqlalchemy.orm import Session
 
 from storeyline.dataset.models import Dataset, OfficialIndexValue
 from storeyline.metrics.periods import format_quarter
 from storeyline.projects.models import Project, Transaction
+from storeyline.trends.models import ProjectVolume
 from storeyline.trends.price_index import (
     BASE_INDEX_VALUE,
     IndexStatistics,
@@ -22,17 +23,26 @@ from storeyline.trends.sales import get_month_date, get_month_number, load_price
 from storeyline.trends.slices import ALL_SLICES, Cell
 
 
+def insert_project_volumes(session: Session) -> None:
+    quarter_start = cast(func.date_trunc("quarter", cast(Transaction.month, DateTime)), Date)
+    keys = (quarter_start, Transaction.project_id)
+    volumes = select(*keys, func.count()).group_by(*keys).order_by(*keys)
+    session.execute(
+        insert(ProjectVolume).from_select(["quarter_start", "project_id", "volume"], volumes)
+    )
+
+
 def count_sales_by_cell(session: Session) -> dict[Cell, dict[int, int]]:
-    """Count every transaction, priced or not, by cell and quarter number."""
-    keys = (Project.segment, Project.type, Project.tenure_class, Transaction.month)
+    """Sum the stored project volumes by cell and quarter number."""
+    keys = (Project.segment, Project.type, Project.tenure_class, ProjectVolume.quarter_start)
     rows = session.execute(
-        select(*keys, func.count())
-        .join_from(Project, Transaction, Transaction.project_id == Project.id)
+        select(*keys, func.sum(ProjectVolume.volume))
+        .join_from(Project, ProjectVolume, ProjectVolume.project_id == Project.id)
         .group_by(*keys)
     )
-    volumes: dict[Cell, dict[int, int]] = defaultdict(lambda: defaultdict(int))
-    for segment, property_type, tenure, month, sale_count in rows:
-        volumes[segment, property_type, tenure][get_month_number(month) // 3] += sale_count
+    volumes: dict[Cell, dict[int, int]] = defaultdict(dict)
+    for segment, property_type, tenure, quarter_start, volume in rows:
+        volumes[segment, property_type, tenure][get_month_number(quarter_start) // 3] = volume
     return volumes
 
 

@@ -3,8 +3,7 @@
 from pydantic import Field
 
 from storeyline.projects.conditions import TypeFilter
-from storeyline.projects.models import Segment, TenureClass
-from storeyline.projects.schemas import ProjectResponse
+from storeyline.projects.models import PropertyType, Segment, TenureClass
 from storeyline.schemas import ApiModel, ItemList
 
 
@@ -29,8 +28,23 @@ class TrendResponse(SliceResponse, ItemList[TrendPointResponse]):
     official_year_change_pct: float | None
 
 
+class DrillProject(ApiModel):
+    """The fields of a project that a list row shows. A quarter lists up to 2,000 projects."""
+
+    id: str
+    name: str
+    street: str
+    district: int
+    segment: Segment | None
+    type: PropertyType
+    tenure_class: TenureClass | None
+    lease_years: int | None
+    lease_start_year: int | None
+    remaining_lease_years: int | None
+
+
 class DrillRow(ApiModel):
-    project: ProjectResponse
+    project: DrillProject
     volume: int
 
 

@@ -2,26 +2,31 @@
 
 from dataclasses import asdict
 from datetime import date
+from typing import Any, cast
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import Row, delete, insert, select
 from sqlalchemy.orm import Session
 
-from storeyline.metrics.periods import add_months, parse_quarter
+from storeyline.metrics.periods import parse_quarter
 from storeyline.projects.conditions import build_project_conditions
-from storeyline.projects.models import Project, Transaction
-from storeyline.projects.responses import build_project_response
+from storeyline.projects.models import Project
+from storeyline.projects.responses import compute_remaining_lease_years
 from storeyline.trends.blas import limit_blas_threads
-from storeyline.trends.models import TrendPoint
-from storeyline.trends.rebuild import compute_trend_points
-from storeyline.trends.schemas import DrillResponse, DrillRow, TrendPointResponse, TrendResponse
+from storeyline.trends.models import ProjectVolume, TrendPoint
+from storeyline.trends.rebuild import compute_trend_points, insert_project_volumes
+from storeyline.trends.schemas import DrillProject, DrillResponse, TrendPointResponse, TrendResponse
 from storeyline.trends.slices import MarketSlice
 
 QUARTERS_PER_YEAR = 4
 
+DRILL_COLUMN_NAMES = [name for name in DrillProject.model_fields if hasattr(Project, name)]
+
 
 @limit_blas_threads()
 def rebuild_trends(session: Session) -> None:
-    """Replace the trend points of every slice."""
+    """Replace the project volumes and the trend points of every slice."""
+    session.execute(delete(ProjectVolume))
+    insert_project_volumes(session)
     session.execute(delete(TrendPoint))
     if rows := list(compute_trend_points(session)):
         session.execute(insert(TrendPoint).execution_options(render_nulls=True), rows)
@@ -70,30 +75,32 @@ def get_trend(session: Session, *, market_slice: MarketSlice) -> TrendResponse:
     )
 
 
+def build_drill_item(row: Row[Any], *, as_of_month: date | None) -> dict[str, Any]:
+    """`row` holds the DRILL_COLUMN_NAMES columns of Project, then the volume."""
+    *values, volume = row
+    project = dict(zip(DRILL_COLUMN_NAMES, values, strict=True))
+    project["remaining_lease_years"] = compute_remaining_lease_years(
+        cast(Project, row), as_of_month
+    )
+    return {"project": project, "volume": volume}
+
+
 def list_quarter_projects(
     session: Session, *, market_slice: MarketSlice, quarter: str, as_of_month: date | None
 ) -> DrillResponse:
     """List the projects of `market_slice` with sales in `quarter`, most sales first."""
-    first_month = parse_quarter(quarter)
-    volumes = (
-        select(Transaction.project_id, func.count().label("volume"))
-        .where(Transaction.month.between(first_month, add_months(first_month, 2)))
-        .group_by(Transaction.project_id)
-        .subquery()
-    )
     conditions = build_project_conditions(
         segment=market_slice.segment, type_filter=market_slice.type, tenure=market_slice.tenure
     )
+    # Plain rows, since loading Project objects would take most of the request's time.
     rows = session.execute(
-        select(Project, volumes.c.volume)
-        .join(volumes, volumes.c.project_id == Project.id)
-        .where(*conditions)
-        .order_by(volumes.c.volume.desc(), Project.name, Project.id)
-    )
-    items = [
-        DrillRow(project=build_project_response(project, as_of_month=as_of_month), volume=volume)
-        for project, volume in rows
-    ]
-    return DrillResponse(
-        items=items, total_count=len(items), total_volume=sum(item.volume for item in items)
+        select(*(getattr(Project, name) for name in DRILL_COLUMN_NAMES), ProjectVolume.volume)
+        .join_from(Project, ProjectVolume, Project.id == ProjectVolume.project_id)
+        .where(ProjectVolume.quarter_start == parse_quarter(quarter), *conditions)
+        .order_by(ProjectVolume.volume.desc(), Project.name, Project.id)
+    ).all()
+    items = [build_drill_item(row, as_of_month=as_of_month) for row in rows]
+    total_volume = sum(item["volume"] for item in items)
+    return DrillResponse.model_validate(
+        {"items": items, "total_count": len(items), "total_volume": total_volume}
     )

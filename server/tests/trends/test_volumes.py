@@ -82,6 +82,16 @@ def test_drill_lists_most_sales_first(session, client):
     assert [row["volume"] for row in rows] == [5, 3, 2]
 
 
+def test_drill_describes_a_project_as_its_own_endpoint_does(session, client):
+    project = create_project(session)
+    create_sale(session, project)
+    publish_dataset(session)
+
+    (row,) = get_items(client, "/trends/drill", quarter="2026Q3")
+
+    assert row["project"].items() <= client.get(f"/projects/{project.id}").json().items()
+
+
 def test_drill_query_count_does_not_grow_with_projects(session, client, executed_queries):
     for _ in range(10):
         create_sale(session, create_project(session))
