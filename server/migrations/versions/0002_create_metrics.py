@@ -36,6 +36,12 @@ def upgrade() -> None:
         sa.Column("z", sa.Double(), nullable=True),
         sa.PrimaryKeyConstraint("period_months", "project_id", name=op.f("pk_project_metrics")),
     )
+    op.create_index(
+        op.f("ix_project_metrics_period_months_z_x"),
+        "project_metrics",
+        ["period_months", "z", "x"],
+        unique=False,
+    )
     op.create_table(
         "metrics_documents",
         sa.Column("period_months", sa.SmallInteger(), nullable=False),

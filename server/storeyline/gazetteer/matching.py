@@ -10,7 +10,7 @@ import unicodedata
 from typing import Annotated, NamedTuple
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Text, and_, any_, case, literal, or_
+from sqlalchemy import ColumnElement, Text, all_, and_, any_, bindparam, case, or_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -67,32 +67,38 @@ def list_typo_patterns(key: str) -> list[str]:
     return [f"% {variant}%" for variant in sorted(variants)]
 
 
-def build_typo_condition(model: type[Searchable], key: str) -> ColumnElement[bool]:
+def build_text_match(model: type[Searchable]) -> TextMatch:
+    """Return how rows of `model` match the values that `build_text_parameters` gives."""
+    has_word_starts = model.terms.like(all_(bindparam("word_patterns", type_=ARRAY(Text))))
+    has_key = model.terms.like(bindparam("key_pattern"))
     # One edit leaves a half of the key intact; testing that first skips most rows cheaply.
-    middle = len(key) // 2
-    return and_(
-        or_(model.terms.like(f"% {key[:middle]}%"), model.terms.like(f"%{key[middle + 1 :]}%")),
-        model.terms.like(any_(literal(list_typo_patterns(key), ARRAY(Text)))),
+    has_typo = and_(
+        model.terms.like(any_(bindparam("half_patterns", type_=ARRAY(Text)))),
+        model.terms.like(any_(bindparam("typo_patterns", type_=ARRAY(Text)))),
     )
+    tier = case(
+        (model.name_key == bindparam("key"), 0),
+        (model.name_key.startswith(bindparam("key")), 1),
+        (has_word_starts, 2),
+        (has_key, 3),
+        else_=TYPO_TIER,
+    )
+    return TextMatch(or_(has_word_starts, has_key, has_typo), tier)
 
 
-def build_text_match(model: type[Searchable], text: str) -> TextMatch | None:
-    """Return how rows of `model` match `text`, or None when it has no letter or digit."""
+def build_text_parameters(text: str) -> dict[str, object] | None:
+    """Return None when `text` has no letter or digit."""
     # Words are alphanumeric, so they contain no LIKE wildcard.
     words = split_words(text)
     if not words:
         return None
     key = "".join(words)
-    has_word_starts = and_(*(model.terms.like(f"% {word}%") for word in words))
-    has_key = model.terms.like(f"%{key}%")
-    condition = or_(has_word_starts, has_key)
-    if len(key) >= MIN_TYPO_LENGTH:
-        condition = or_(condition, build_typo_condition(model, key))
-    tier = case(
-        (model.name_key == key, 0),
-        (model.name_key.like(f"{key}%"), 1),
-        (has_word_starts, 2),
-        (has_key, 3),
-        else_=TYPO_TIER,
-    )
-    return TextMatch(condition, tier)
+    middle = len(key) // 2
+    allows_typo = len(key) >= MIN_TYPO_LENGTH
+    return {
+        "key": key,
+        "key_pattern": f"%{key}%",
+        "word_patterns": [f"% {word}%" for word in words],
+        "half_patterns": [f"%{key[:middle]}%", f"%{key[middle + 1 :]}%"] if allows_typo else [],
+        "typo_patterns": list_typo_patterns(key) if allows_typo else [],
+    }

@@ -6,7 +6,7 @@ from typing import get_args
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from storeyline.gazetteer.distance import build_position_columns
+from storeyline.gazetteer.distance import build_position
 from storeyline.gazetteer.matching import build_search_columns
 from storeyline.gazetteer.models import Place, ProjectSearchEntry
 from storeyline.gazetteer.places import load_bundled_places
@@ -52,7 +52,7 @@ def rebuild_search_tables(session: Session, *, projects: Sequence[Project]) -> N
             "volume_rank": volume_ranks[project.id],
             "district": project.district,
             **build_search_columns(project.name, project.street),
-            **build_position_columns(project.lat, project.lng),
+            **build_position(project.lat, project.lng),
         }
         for project in projects
     )
@@ -64,7 +64,7 @@ def rebuild_search_tables(session: Session, *, projects: Sequence[Project]) -> N
             **build_search_columns(
                 place.name, "station" if place.kind in ("mrtStation", "lrtStation") else ""
             ),
-            **build_position_columns(place.lat, place.lng),
+            **build_position(place.lat, place.lng),
         }
         for index, place in enumerate(list_places(projects))
     )

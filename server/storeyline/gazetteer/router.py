@@ -3,7 +3,6 @@
 from fastapi import APIRouter
 
 from storeyline.database import DatabaseSession
-from storeyline.dataset.service import AsOfMonth
 from storeyline.gazetteer import service
 from storeyline.gazetteer.matching import SearchText
 from storeyline.gazetteer.schemas import PlaceResponse
@@ -14,11 +13,9 @@ router = APIRouter(tags=["search"])
 
 
 @router.get("/search")
-def search_projects(
-    session: DatabaseSession, as_of_month: AsOfMonth, text: SearchText
-) -> ItemList[ProjectResponse]:
+def search_projects(session: DatabaseSession, text: SearchText) -> ItemList[ProjectResponse]:
     """Find projects by name, street, postal sector or postal code, best match first."""
-    return service.search_projects(session, text=text, as_of_month=as_of_month)
+    return service.search_projects(session, text=text)
 
 
 @router.get("/places")

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from storeyline.metrics.periods import Period, format_quarter, get_start_month
@@ -26,6 +26,14 @@ from storeyline.projects.models import RentalContract
 SIZE_BAND_RATIO = 1.15
 MAX_SIZE_BAND_COUNT = 7
 
+LEASES_QUERY = select(
+    RentalContract.month,
+    RentalContract.monthly_rent,
+    RentalContract.area_from_sqft,
+    RentalContract.area_to_sqft,
+    RentalContract.bedrooms,
+).where(RentalContract.project_id == bindparam("project_id"))
+
 
 class Lease(NamedTuple):
     month: date
@@ -36,15 +44,7 @@ class Lease(NamedTuple):
 
 
 def load_leases(session: Session, *, project_id: str) -> list[Lease]:
-    rows = session.execute(
-        select(
-            RentalContract.month,
-            RentalContract.monthly_rent,
-            RentalContract.area_from_sqft,
-            RentalContract.area_to_sqft,
-            RentalContract.bedrooms,
-        ).where(RentalContract.project_id == project_id)
-    ).all()
+    rows = session.connection().execute(LEASES_QUERY, {"project_id": project_id}).all()
     leases = []
     for month, rent, area_from_sqft, area_to_sqft, bedrooms in rows:
         rent_psf = None

@@ -1,6 +1,6 @@
 """Tables of measures, rebuilt by each import."""
 
-from sqlalchemy import ARRAY, BigInteger, SmallInteger, Text
+from sqlalchemy import ARRAY, BigInteger, Index, SmallInteger, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from storeyline.database import Base
@@ -17,6 +17,7 @@ class ProjectMetrics(ProjectPeriodKey, Located, Base):
     """Everything that a ranking filters or sorts on, so that it scans one narrow table."""
 
     __tablename__ = "project_metrics"
+    __table_args__ = (Index(None, "period_months", "z", "x"),)
 
     # The tie-breaker: the position in an ordering by volume, then name, then id.
     volume_rank: Mapped[int]

@@ -2,6 +2,7 @@
 
 from datetime import date
 from enum import IntEnum
+from functools import lru_cache
 
 # Capital gain compares the first and last window of a period; Cheap deals looks at the last.
 WINDOW_MONTHS = 6
@@ -17,6 +18,7 @@ class Period(IntEnum):
     FIVE_YEARS = 60
 
 
+@lru_cache(maxsize=1024)
 def add_months(month: date, month_count: int) -> date:
     year, month_index = divmod(month.year * 12 + month.month - 1 + month_count, 12)
     return date(year, month_index + 1, 1)
@@ -27,6 +29,7 @@ def get_start_month(end_month: date, month_count: int) -> date:
     return add_months(end_month, 1 - month_count)
 
 
+@lru_cache(maxsize=1024)
 def format_month(month: date) -> str:
     return month.isoformat()[:7]
 
@@ -38,6 +41,7 @@ def format_period_bounds(end_month: date | None, period: Period) -> tuple[str | 
     return format_month(get_start_month(end_month, period)), format_month(end_month)
 
 
+@lru_cache(maxsize=1024)
 def format_quarter(month: date) -> str:
     return f"{month.year}Q{(month.month + 2) // 3}"
 

@@ -6,7 +6,7 @@ from datetime import date
 
 from sqlalchemy.orm import Session
 
-from storeyline.gazetteer.distance import build_position_columns
+from storeyline.gazetteer.distance import build_position
 from storeyline.metrics.deals import select_deals
 from storeyline.metrics.models import MetricsDocument, ProjectMetrics, QuarterlyPrice, SizePrices
 from storeyline.metrics.peers import compute_district_medians, compute_nearby_medians
@@ -116,8 +116,8 @@ def build_metrics_rows(
             nearby_psf=nearby_medians.get(project.id, EMPTY_MEDIAN),
         )
         yield {
-            **metrics.model_dump(),
-            **build_position_columns(project.lat, project.lng),
+            **vars(metrics),
+            **build_position(project.lat, project.lng),
             "volume_rank": volume_rank,
             "district": project.district,
             "segment": project.segment,

@@ -7,7 +7,7 @@ from itertools import groupby
 from operator import itemgetter
 from typing import Any, NamedTuple
 
-from sqlalchemy import Double, case, func, select
+from sqlalchemy import Double, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from storeyline.metrics.periods import Period, get_start_month
@@ -57,10 +57,11 @@ SALES_QUERY = select(
     Transaction.sale_type == "resale",
     IS_PRICED_SALE.is_(True),
 ).join(Project, Project.id == Transaction.project_id)
+PROJECT_SALES_QUERY = SALES_QUERY.where(Transaction.project_id == bindparam("project_id"))
 
 
 def load_sales(session: Session, *, project_id: str) -> list[Sale]:
-    rows = session.execute(SALES_QUERY.where(Transaction.project_id == project_id)).all()
+    rows = session.connection().execute(PROJECT_SALES_QUERY, {"project_id": project_id}).all()
     return [Sale._make(row[1:]) for row in rows]
 
 

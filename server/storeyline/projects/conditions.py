@@ -4,7 +4,6 @@ from typing import Literal
 
 from sqlalchemy import ColumnElement
 
-from storeyline.metrics.models import ProjectMetrics
 from storeyline.projects.models import Project, PropertyType, Segment, TenureClass
 
 TypeFilter = Literal["condo", "apartment", "ec", "landed", "nonLanded"]
@@ -22,18 +21,17 @@ def get_type_group(property_type: PropertyType) -> TypeFilter:
 
 
 def build_project_conditions(
-    model: type[Project] | type[ProjectMetrics] = Project,
     *,
     segment: Segment | None = None,
     type_filter: TypeFilter | None = None,
     tenure: TenureClass | None = None,
 ) -> list[ColumnElement[bool]]:
-    """Return conditions on `model`; a filter that is None matches every project."""
+    """Return conditions on Project; a filter that is None matches every project."""
     conditions = []
     if segment is not None:
-        conditions.append(model.segment == segment)
+        conditions.append(Project.segment == segment)
     if type_filter is not None:
-        conditions.append(model.type.in_(list_property_types(type_filter)))
+        conditions.append(Project.type.in_(list_property_types(type_filter)))
     if tenure is not None:
-        conditions.append(model.tenure_class == tenure)
+        conditions.append(Project.tenure_class == tenure)
     return conditions

@@ -1,10 +1,31 @@
 """Converts projects and sales to their response bodies."""
 
 from datetime import date
+from typing import NamedTuple
 
 from storeyline.gazetteer.districts import DISTRICTS
-from storeyline.projects.models import SQFT_PER_SQM, Project, Transaction
+from storeyline.projects.models import SQFT_PER_SQM, AreaBasis, Project, SaleType, Transaction
 from storeyline.projects.schemas import ProjectResponse, TransactionResponse
+
+
+class TransactionRow(NamedTuple):
+    """The Transaction columns that a response needs; much cheaper to load than the ORM object."""
+
+    id: int
+    project_id: str
+    month: date
+    day: int | None
+    area_sqm: float
+    price: int
+    nett_price: int | None
+    psf: float
+    floor_from: int | None
+    floor_to: int | None
+    block: str | None
+    stack: str | None
+    sale_type: SaleType
+    unit_count: int
+    area_basis: AreaBasis | None
 
 
 def compute_remaining_lease_years(project: Project, as_of_month: date | None) -> int | None:
@@ -40,7 +61,9 @@ def build_project_response(project: Project, *, as_of_month: date | None) -> Pro
     )
 
 
-def build_transaction_response(sale: Transaction, *, project: Project) -> TransactionResponse:
+def build_transaction_response(
+    sale: Transaction | TransactionRow, *, project: Project
+) -> TransactionResponse:
     return TransactionResponse(
         id=str(sale.id),
         project_id=sale.project_id,

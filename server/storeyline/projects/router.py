@@ -8,9 +8,10 @@ from storeyline.database import DatabaseSession
 from storeyline.dataset.service import AsOfMonth, CurrentDataset
 from storeyline.error_handlers import describe_errors
 from storeyline.metrics.breakdown import build_breakdown
+from storeyline.metrics.nearby import build_nearby
 from storeyline.metrics.periods import QUARTER_PATTERN, Period
 from storeyline.metrics.schemas import BreakdownResponse, NearbyResponse, ProjectMetricsResponse
-from storeyline.metrics.service import build_nearby, get_metrics
+from storeyline.metrics.service import get_metrics
 from storeyline.projects.listings import list_listings
 from storeyline.projects.responses import build_project_response
 from storeyline.projects.schemas import (

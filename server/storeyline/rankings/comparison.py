@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from storeyline.errors import InvalidParameterError
@@ -15,6 +15,13 @@ from storeyline.projects.service import resolve_project_ids
 from storeyline.rankings.schemas import CompareResponse, CompareRow
 
 MAX_PROJECT_COUNT = 20
+
+DOCUMENTS_QUERY = select(
+    MetricsDocument.project_id, MetricsDocument.project_json, MetricsDocument.metrics_json
+).where(
+    MetricsDocument.period_months == bindparam("period"),
+    MetricsDocument.project_id.in_(bindparam("project_ids")),
+)
 
 
 def parse_project_ids(text: str) -> list[str]:
@@ -31,11 +38,10 @@ def compare_projects(
     session: Session, *, project_ids: list[str], period: Period, as_of_month: date | None
 ) -> CompareResponse:
     resolved_ids = resolve_project_ids(session, project_ids=project_ids)
-    query = select(MetricsDocument).where(
-        MetricsDocument.period_months == period,
-        MetricsDocument.project_id.in_(resolved_ids.values()),
+    rows = session.execute(
+        DOCUMENTS_QUERY, {"period": period, "project_ids": list(resolved_ids.values())}
     )
-    documents = {document.project_id: document for document in session.scalars(query)}
+    documents = {row.project_id: row for row in rows}
     quarterly_psf = load_quarterly_psf(session, project_ids=documents.keys())
     items = []
     unavailable_ids = []

@@ -2,137 +2,163 @@
 
 import math
 from collections.abc import Sequence
-from typing import Any, NamedTuple
+from functools import lru_cache
+from typing import Any
 
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
+    Double,
     Integer,
     Label,
     Select,
     SQLColumnExpression,
     and_,
+    bindparam,
     exists,
     func,
-    literal,
+    null,
     select,
     true,
 )
 
+from storeyline.gazetteer.distance import build_chord, build_radius_condition
 from storeyline.metrics.models import MetricsDocument, ProjectMetrics, SizePrices
-from storeyline.metrics.periods import Period
-from storeyline.projects.conditions import build_project_conditions
-from storeyline.rankings.parameters import Order, RankingCriteria
+from storeyline.metrics.statistics import MIN_RECORD_COUNT
+from storeyline.projects.conditions import list_property_types
+from storeyline.rankings.parameters import Order, Preset, Rank, RankingCriteria
 
 MAX_ROW_COUNT = 100
-# Above any price, and within a bigint.
-UNBOUNDED_PRICE = 2**62
+MAX_UNDERVALUED_PCT = -10
+# Above any price or area, and within a bigint.
+UNBOUNDED = 2**62
+
+PERIOD = bindparam("period", type_=Integer)
+CHORD = build_chord(ProjectMetrics)
+
+SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
+    "price": [ProjectMetrics.median_psf],
+    "rent": [ProjectMetrics.median_rent_psf],
+    "volume": [ProjectMetrics.volume],
+    "yield": [ProjectMetrics.yield_pct],
+    "capitalGain": [ProjectMetrics.capital_gain_pct],
+    "vsDistrict": [ProjectMetrics.vs_district_pct],
+    "totalPrice": [ProjectMetrics.median_price],
+    "adjustedGain": [ProjectMetrics.adjusted_gain_pct],
+    "matchedYield": [ProjectMetrics.matched_yield_pct],
+    "vsNearby": [ProjectMetrics.vs_nearby_pct],
+    "distance": [CHORD],
+    "discount": [ProjectMetrics.is_deal_confirmed, ProjectMetrics.deal_discount_pct],
+    "vsEstimate": [ProjectMetrics.deal_vs_estimate_pct],
+}
+PRESET_CONDITIONS: dict[Preset | None, ColumnElement[bool]] = {
+    None: true(),
+    "hotSellers": ProjectMetrics.volume > 0,
+    "undervalued": and_(
+        ProjectMetrics.vs_district_pct <= MAX_UNDERVALUED_PCT,
+        ProjectMetrics.volume >= MIN_RECORD_COUNT,
+    ),
+    "cheapDeals": ProjectMetrics.deal_discount_pct.is_not(None),
+}
+
+# The matching prices of a SizePrices row are those at these 1-based indexes, inclusive.
+FIRST_PRICE_INDEX = (
+    func.width_bucket(bindparam("min_price", type_=BigInteger) - 1, SizePrices.prices) + 1
+)
+LAST_PRICE_INDEX = func.width_bucket(bindparam("max_price", type_=BigInteger), SizePrices.prices)
+HAS_MATCHING_SALE = and_(
+    SizePrices.period_months == PERIOD,
+    SizePrices.area_sqft.between(
+        bindparam("min_area_sqft", type_=Double), bindparam("max_area_sqft", type_=Double)
+    ),
+    FIRST_PRICE_INDEX <= LAST_PRICE_INDEX,
+)
+
+# A condition applies when the bound parameter of its name has a value.
+FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "max_chord": build_radius_condition(ProjectMetrics),
+    "district": ProjectMetrics.district.in_(bindparam("district")),
+    "segment": ProjectMetrics.segment == bindparam("segment"),
+    "type": ProjectMetrics.type.in_(bindparam("type")),
+    "tenure": ProjectMetrics.tenure_class == bindparam("tenure"),
+    "min_psf": ProjectMetrics.median_psf >= bindparam("min_psf"),
+    "max_psf": ProjectMetrics.median_psf <= bindparam("max_psf"),
+    "min_yield_pct": ProjectMetrics.yield_pct >= bindparam("min_yield_pct"),
+    "min_volume": ProjectMetrics.volume >= bindparam("min_volume"),
+    "min_price": exists().where(
+        SizePrices.project_id == ProjectMetrics.project_id, HAS_MATCHING_SALE
+    ),
+}
 
 
-class SaleFilter(NamedTuple):
-    """Selects the SizePrices rows with a matching price, at 1-based indexes `first` to `last`."""
-
-    condition: ColumnElement[bool]
-    first: ColumnElement[int]
-    last: ColumnElement[int]
-
-
-def build_criteria_conditions(criteria: RankingCriteria) -> list[ColumnElement[bool]]:
-    conditions = build_project_conditions(
-        ProjectMetrics, segment=criteria.segment, type_filter=criteria.type, tenure=criteria.tenure
-    )
-    if criteria.district:
-        conditions.append(ProjectMetrics.district.in_(criteria.district))
-    if criteria.min_psf is not None:
-        conditions.append(ProjectMetrics.median_psf >= criteria.min_psf)
-    if criteria.max_psf is not None:
-        conditions.append(ProjectMetrics.median_psf <= criteria.max_psf)
-    if criteria.min_yield_pct is not None:
-        conditions.append(ProjectMetrics.yield_pct >= criteria.min_yield_pct)
-    if criteria.min_volume is not None:
-        conditions.append(ProjectMetrics.volume >= criteria.min_volume)
-    return conditions
+def build_filter_values(criteria: RankingCriteria) -> dict[str, object]:
+    """Return the bound parameters of `criteria`. The price and size bounds come all or none."""
+    values: dict[str, object] = {name: value for name, value in criteria if value is not None}
+    if criteria.type:
+        values["type"] = list_property_types(criteria.type)
+    if values.keys() & {"min_price", "max_price", "min_area_sqft", "max_area_sqft"}:
+        max_price, max_area_sqft = criteria.max_price, criteria.max_area_sqft
+        values["min_price"] = math.ceil(criteria.min_price or 0)
+        values["max_price"] = UNBOUNDED if max_price is None else math.floor(max_price)
+        # Areas are stored to 2 decimals. Rounding lets a size converted from m² match itself.
+        values["min_area_sqft"] = round(criteria.min_area_sqft or 0, 2)
+        values["max_area_sqft"] = UNBOUNDED if max_area_sqft is None else round(max_area_sqft, 2)
+    return values
 
 
-def count_prices_up_to(price: int) -> ColumnElement[int]:
-    return func.width_bucket(literal(price, BigInteger), SizePrices.prices, type_=Integer)
+def apply_order(keys: Sequence[ColumnElement[Any]], order: Order) -> list[ColumnElement[Any]]:
+    return [(key.asc() if order == "asc" else key.desc()).nulls_last() for key in keys]
 
 
-def build_sale_filter(criteria: RankingCriteria, period: Period) -> SaleFilter | None:
-    min_area, max_area = criteria.min_area_sqft, criteria.max_area_sqft
-    if all(bound is None for bound in (criteria.min_price, criteria.max_price, min_area, max_area)):
-        return None
-    min_price = math.ceil(criteria.min_price or 0)
-    max_price = UNBOUNDED_PRICE if criteria.max_price is None else math.floor(criteria.max_price)
-    first, last = count_prices_up_to(min_price - 1) + 1, count_prices_up_to(max_price)
-    conditions = [SizePrices.period_months == period, first <= last]
-    # Areas are stored to 2 decimals; so a bound converted from square metres matches its own size.
-    if min_area is not None:
-        conditions.append(SizePrices.area_sqft >= round(min_area, 2))
-    if max_area is not None:
-        conditions.append(SizePrices.area_sqft <= round(max_area, 2))
-    return SaleFilter(and_(*conditions), first, last)
-
-
+@lru_cache(maxsize=256)
 def build_ranking_query(
-    criteria: RankingCriteria,
-    *,
-    period: Period,
-    conditions: Sequence[ColumnElement[bool]],
-    sort_keys: Sequence[SQLColumnExpression[Any]],
-    order: Order,
-    chord: ColumnElement[float] | None = None,
+    *, filter_names: tuple[str, ...], preset: Preset | None, rank: Rank, order: Order
 ) -> Select[*tuple[Any, ...]]:
-    """Rank and cap on the narrow table, then fetch the documents of those rows only."""
+    """Rank and cap on the narrow table, then fetch the documents of those rows only.
+
+    The statement is cached, since building it takes longer than running it.
+    """
     labels: list[Label[Any]] = [
-        key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
+        key.label(f"sort_key_{index}") for index, key in enumerate(SORT_KEYS[rank])
     ]
-    ranking = select(
-        ProjectMetrics.project_id,
-        ProjectMetrics.volume_rank,
-        func.count().over().label("total_count"),
-        *labels,
-    ).where(
-        ProjectMetrics.period_months == period, *conditions, *build_criteria_conditions(criteria)
-    )
-    if chord is not None:
-        ranking = ranking.add_columns(chord.label("chord"))
-    sale_filter = build_sale_filter(criteria, period)
-    if sale_filter:
-        ranking = ranking.where(
-            exists().where(
-                SizePrices.project_id == ProjectMetrics.project_id, sale_filter.condition
-            )
-        )
     top = (
-        ranking.order_by(*apply_order(labels, order), ProjectMetrics.volume_rank)
+        select(
+            ProjectMetrics.project_id,
+            ProjectMetrics.volume_rank,
+            func.count().over().label("total_count"),
+            (CHORD if "max_chord" in filter_names else null()).label("chord"),
+            *labels,
+        )
+        .where(
+            ProjectMetrics.period_months == PERIOD,
+            PRESET_CONDITIONS[preset],
+            *(FILTER_CONDITIONS[name] for name in filter_names),
+        )
+        .order_by(*apply_order(labels, order), ProjectMetrics.volume_rank)
         .limit(MAX_ROW_COUNT)
         .subquery()
     )
     query = (
         select(
-            top,
+            top.c.total_count,
+            top.c.chord,
             MetricsDocument.project_json,
             MetricsDocument.metrics_json,
             MetricsDocument.deal_json,
         )
-        .join(MetricsDocument, MetricsDocument.project_id == top.c.project_id)
-        .where(MetricsDocument.period_months == period)
+        .join_from(top, MetricsDocument, MetricsDocument.project_id == top.c.project_id)
+        .where(MetricsDocument.period_months == PERIOD)
         .order_by(*apply_order([top.c[label.name] for label in labels], order), top.c.volume_rank)
     )
-    if sale_filter:
-        matching_sales = (
-            select(
-                func.sum(sale_filter.last - sale_filter.first + 1).label("sale_count"),
-                func.min(SizePrices.prices[sale_filter.first]).label("min_price"),
-                func.max(SizePrices.prices[sale_filter.last]).label("max_price"),
-            )
-            .where(SizePrices.project_id == top.c.project_id, sale_filter.condition)
-            .lateral()
+    if "min_price" not in filter_names:
+        return query
+    matching_sales = (
+        select(
+            func.sum(LAST_PRICE_INDEX - FIRST_PRICE_INDEX + 1).label("sale_count"),
+            func.min(SizePrices.prices[FIRST_PRICE_INDEX]).label("min_price"),
+            func.max(SizePrices.prices[LAST_PRICE_INDEX]).label("max_price"),
         )
-        query = query.join(matching_sales, true()).add_columns(matching_sales)
-    return query
-
-
-def apply_order(keys: Sequence[ColumnElement[Any]], order: Order) -> list[ColumnElement[Any]]:
-    return [(key.asc() if order == "asc" else key.desc()).nulls_last() for key in keys]
+        .where(SizePrices.project_id == top.c.project_id, HAS_MATCHING_SALE)
+        .lateral()
+    )
+    return query.join(matching_sales, true()).add_columns(matching_sales)
