@@ -8,6 +8,18 @@ import {
 } from '../services/marketQueries';
 import { useServices } from './useServices';
 
+/**
+ * @template Data
+ * @typedef {object} QueryResult
+ * @property {Data|undefined} data
+ * @property {'idle'|'loading'|'ready'|'needsConnection'|'notFound'|'error'} status
+ * @property {string|null} savedAt Set only when `data` is a copy that could not be refreshed.
+ * @property {boolean} hasServerError Whether a 5xx or 429 prevented that refresh.
+ * @property {boolean} isPreviousData
+ * @property {boolean} isRefreshing
+ * @property {Function} retry
+ */
+
 const reuseIfEqual = (previous, next) =>
   shallow(previous, next) ? previous : next;
 
@@ -31,15 +43,7 @@ export const useQueryResults = queries => {
  * @param {boolean} [request.isCacheOnly] Read the cached copy and send no request.
  * @param {boolean} [request.keepsPreviousData] Show the last request's data while this one loads.
  * @param {number} [request.maxAgeMs] How long a response in memory needs no revalidation.
- * @returns {{
- *   data: object|undefined,
- *   status: 'idle'|'loading'|'ready'|'needsConnection'|'notFound'|'error',
- *   savedAt: string|null,
- *   hasServerError: boolean,
- *   isPreviousData: boolean,
- *   isRefreshing: boolean,
- *   retry: Function,
- * }} `savedAt` is set only when `data` is a copy that could not be refreshed.
+ * @returns {QueryResult<object>}
  */
 export const useMarketQuery = request => {
   const { marketData, queryClient } = useServices();

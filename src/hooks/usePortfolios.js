@@ -1,6 +1,8 @@
 import { useUserData } from './useUserData';
 
-/** Returns the portfolios, oldest first, each with its `syncState`. */
+/**
+ * @returns {(import('../services/apiTypes').components['schemas']['Portfolio'] & {syncState: string})[]} Oldest first.
+ */
 export const usePortfolios = () => useUserData(state => state.portfolios);
 
 /** Returns undefined once the portfolio is deleted or its owner signs out. */

@@ -7,12 +7,25 @@ import {
 } from '../services/projectRequests';
 import { useMarketQueries } from './useMarketQuery';
 
+/** @typedef {import('../services/apiTypes').components['schemas']} Schemas */
+/** @import { QueryResult } from './useMarketQuery' */
+
 const keyResults = (keys, results) =>
   Object.fromEntries(keys.map((key, index) => [key, results[index]]));
 
 /**
  * Requests everything on a Project page in parallel, so that each tab and the
- * tower view are available offline afterwards. Each value is a query result.
+ * tower view are available offline afterwards.
+ *
+ * @returns {{
+ *   project: QueryResult<Schemas['ProjectResponse']>,
+ *   transactions: QueryResult<Schemas['ItemList_TransactionResponse_']>,
+ *   rentals: QueryResult<Schemas['ItemList_RentalContractResponse_']>,
+ *   listings: QueryResult<Schemas['ListingList']>,
+ *   breakdown: QueryResult<Schemas['BreakdownResponse']>,
+ *   nearby: QueryResult<Schemas['NearbyResponse']>,
+ *   metricsByPeriod: Record<Schemas['Period'], QueryResult<Schemas['ProjectMetricsResponse']>>,
+ * }}
  */
 export const useProjectResources = projectId => {
   const results = useMarketQueries(listProjectRequests(projectId));

@@ -8,6 +8,8 @@ import { useServices } from './useServices';
 /**
  * Suggests projects for `input`; a new input cancels the previous request.
  * `data.isFromCache` is true when the matches come from the cached projects.
+ *
+ * @returns {import('./useMarketQuery').QueryResult<import('../services/apiTypes').components['schemas']['ItemList_ProjectResponse_']>}
  */
 export const useProjectSearch = input => {
   const { projectSearch, queryClient } = useServices();

@@ -2,6 +2,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from './useServices';
 
-/** Returns the projects that were opened last, newest first. */
+/**
+ * @returns {import('../services/apiTypes').components['schemas']['ProjectResponse'][]} The projects opened last, newest first.
+ */
 export const useRecentProjects = () =>
   useStore(useServices().recentProjects.store, state => state.projects);

@@ -1,4 +1,6 @@
 import { useUserData } from './useUserData';
 
-/** Returns the saved filters, oldest first, each with its `syncState`. */
+/**
+ * @returns {(import('../services/apiTypes').components['schemas']['SavedFilter'] & {syncState: string})[]} Oldest first.
+ */
 export const useSavedFilters = () => useUserData(state => state.filters);

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { parseJsonObject } from '../services/parseJsonObject';
 
 /**
- * Holds `{token, userId, email}`, or null for a guest. The three are one
- * keychain value, so a token is never paired with another account's rows.
+ * Holds the API's TokenResponse, or null for a guest. Its token and user id are
+ * one keychain value, so a token is never paired with another account's rows.
  */
 export const createCredentialsStore = async ({
   tokenStorage,

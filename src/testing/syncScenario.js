@@ -58,3 +58,19 @@ export const createSyncedPair = async () => {
   api.requests.length = 0;
   return { api, tablet, phone, id };
 };
+
+export const NO_DATA = {
+  portfolios: [],
+  filters: [],
+  reports: [],
+  preparedBy: null,
+};
+
+/** Creates a portfolio, a filter, "Prepared by" details and a report; resolves to the report. */
+export const createEveryKind = async (device, name) => {
+  const { portfolios, reports, savedFilters } = device.services;
+  await portfolios.createPortfolio({ name });
+  await savedFilters.createFilter({ name });
+  await reports.savePreparedBy({ name });
+  return reports.createReport({ kind: 'scan', title: name, html: '<p></p>' });
+};

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { HeaderGradient } from '../../components/HeaderGradient';
 import { Icon } from '../../components/Icon';
 import { palette, spacing } from '../../constants/tokens';
-import { Skyline } from '../ProjectSearch/Skyline';
+import { Skyline } from '../../components/Skyline';
 
 const PANEL_WIDTH = 400;
 
