@@ -1,0 +1,90 @@
+import { FIGURES } from './figures';
+
+export const MAX_COLUMN_COUNT = 6;
+const MAX_DEAL_COLUMN_COUNT = 4;
+
+// Each list is in order of importance: the last entries give way to the ranked figure.
+const SCAN_KEYS = [
+  'distance',
+  'price',
+  'yield',
+  'capitalGain',
+  'volume',
+  'rent',
+];
+const SHORTLIST_KEYS = [
+  'price',
+  'totalPrice',
+  'yield',
+  'capitalGain',
+  'volume',
+  'rent',
+];
+const UNDERVALUED_KEYS = ['vsDistrict', ...SHORTLIST_KEYS];
+const DEAL_KEYS = ['discount', 'vsEstimate', 'price'];
+
+const LIKE_FOR_LIKE_BY_PLAIN_RANK = {
+  yield: 'matchedYield',
+  capitalGain: 'adjustedGain',
+  vsDistrict: 'vsNearby',
+};
+const LIKE_FOR_LIKE_KEYS = [
+  'matchedYield',
+  'yield',
+  'adjustedGain',
+  'capitalGain',
+  'vsNearby',
+];
+
+const findPlainRank = rank =>
+  Object.keys(LIKE_FOR_LIKE_BY_PLAIN_RANK).find(
+    plainRank => LIKE_FOR_LIKE_BY_PLAIN_RANK[plainRank] === rank,
+  );
+
+export const isLikeForLikeRank = rank => findPlainRank(rank) !== undefined;
+
+/** The like-for-like or the plain counterpart of `rank`, or `rank` itself when it has none. */
+export const getCounterpartRank = (rank, isLikeForLike) =>
+  (isLikeForLike ? LIKE_FOR_LIKE_BY_PLAIN_RANK[rank] : findPlainRank(rank)) ??
+  rank;
+
+export const hasDeals = ranking => Boolean(ranking.items[0]?.deal);
+
+const listDefaultKeys = (ranking, preset) => {
+  if (ranking.items[0]?.distanceKm !== undefined) {
+    return SCAN_KEYS;
+  }
+  return preset === 'undervalued' ? UNDERVALUED_KEYS : SHORTLIST_KEYS;
+};
+
+const takeDistinctKeys = (keys, maxCount) =>
+  [...new Set(keys)].slice(0, maxCount);
+
+/**
+ * The FIGURES keys to show for `ranking` (a /scan or /shortlist response), in column order. The
+ * rows decide which figures exist, because they can belong to the previous request.
+ */
+export const listColumnKeys = ({
+  ranking,
+  preset = null,
+  isLikeForLike = false,
+  maxCount = MAX_COLUMN_COUNT,
+}) => {
+  const { rank } = ranking;
+  const leadingKeys = [rank, getCounterpartRank(rank, false)];
+  const keys = hasDeals(ranking)
+    ? takeDistinctKeys([rank, ...DEAL_KEYS], MAX_DEAL_COLUMN_COUNT)
+    : takeDistinctKeys(
+        [
+          ...leadingKeys,
+          ...(isLikeForLike ? LIKE_FOR_LIKE_KEYS : []),
+          ...listDefaultKeys(ranking, preset),
+        ],
+        maxCount,
+      );
+  return Object.keys(FIGURES).filter(key => keys.includes(key));
+};
+
+/** Every figure that `row` has, in column order. */
+export const listRowFigureKeys = row =>
+  Object.keys(FIGURES).filter(key => FIGURES[key].getValue(row) !== undefined);

@@ -1,0 +1,38 @@
+const DISTRICT_NAMES = [
+  'Raffles Place, Cecil, Marina',
+  'Anson, Tanjong Pagar',
+  'Queenstown, Tiong Bahru',
+  'Telok Blangah, HarbourFront',
+  'Pasir Panjang, Clementi',
+  'High Street, Beach Road',
+  'Middle Road, Golden Mile',
+  'Little India',
+  'Orchard, Cairnhill, River Valley',
+  'Bukit Timah, Holland Road, Tanglin',
+  'Watten Estate, Novena, Thomson',
+  'Balestier, Toa Payoh, Serangoon',
+  'MacPherson, Braddell',
+  'Geylang, Eunos',
+  'Katong, Joo Chiat, Amber Road',
+  'Bedok, Upper East Coast',
+  'Loyang, Changi',
+  'Tampines, Pasir Ris',
+  'Serangoon Garden, Hougang, Punggol',
+  'Bishan, Ang Mo Kio',
+  'Upper Bukit Timah, Ulu Pandan',
+  'Jurong',
+  'Hillview, Bukit Panjang, Choa Chu Kang',
+  'Lim Chu Kang, Tengah',
+  'Kranji, Woodgrove',
+  'Upper Thomson, Springleaf',
+  'Yishun, Sembawang',
+  'Seletar',
+];
+
+export const DISTRICT_OPTIONS = [
+  { value: null, label: 'Any district' },
+  ...DISTRICT_NAMES.map((name, index) => ({
+    value: index + 1,
+    label: `D${index + 1} ${name}`,
+  })),
+];

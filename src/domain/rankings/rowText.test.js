@@ -1,0 +1,71 @@
+import { buildDeal, buildRankedRow } from '../../testing/rankingFixtures';
+import {
+  describeDeal,
+  describeMatchingSales,
+  describeRowCount,
+  isMostlyNewSales,
+  listRowTags,
+} from './rowText';
+
+const listTagLabels = fields =>
+  listRowTags(buildRankedRow(fields)).map(tag => tag.label);
+
+test.each([
+  [1, 1, '1 project'],
+  [100, 100, '100 projects'],
+  [100, 1245, 'Top 100 of 1,245 projects'],
+])('%i rows of %i read "%s"', (rowCount, totalCount, expected) => {
+  const items = Array(rowCount).fill(buildRankedRow());
+  expect(describeRowCount({ items, totalCount })).toBe(expected);
+});
+
+test.each([
+  [12, 1_450_000, 1_800_000, '12 matching sales, $1.45m to $1.80m'],
+  [1, 950_000, 950_000, '1 matching sale, $950k'],
+])(
+  '%i matching sales give their price range',
+  (saleCount, minPrice, maxPrice, expected) => {
+    const matchingSales = { saleCount, minPrice, maxPrice };
+    expect(describeMatchingSales({ matchingSales })).toBe(expected);
+  },
+);
+
+test('a deal is described in the chosen unit', () => {
+  expect(describeDeal(buildDeal(), 'psm')).toEqual({
+    title: '$1,500,000 · $16,146 psm',
+    detail: 'Aug 2026 · 93 sq m · Floor 06 to 10',
+  });
+});
+
+test('a deal without a floor names none', () => {
+  const deal = buildDeal({ floorFrom: null, floorTo: null });
+  expect(describeDeal(deal, 'psf').detail).toBe('Aug 2026 · 1,000 sq ft');
+});
+
+test.each([
+  [[], {}],
+  [['Confirmed', 'Large unit'], { deal: buildDeal({ isLargeUnit: true }) }],
+  [[], { deal: buildDeal({ isConfirmed: false }) }],
+  [['Unit mix changed'], { metrics: { hasUnitMixChanged: true } }],
+  [[], { metrics: { hasUnitMixChanged: true, capitalGainPct: null } }],
+  [
+    ['Approximate position'],
+    { distanceKm: 0, project: { isPositionApproximate: true } },
+  ],
+  [[], { project: { isPositionApproximate: true } }],
+])('the tags are %j for %j', (expected, fields) => {
+  expect(listTagLabels(fields)).toEqual(expected);
+});
+
+test.each([
+  [4, 10, true],
+  [5, 10, false],
+  [0, 0, false],
+])(
+  '%i resales among %i sales give isMostlyNewSales %s',
+  (resaleCount, pricedSaleCount, expected) => {
+    expect(
+      isMostlyNewSales({ metrics: { resaleCount, pricedSaleCount } }),
+    ).toBe(expected);
+  },
+);
