@@ -53,7 +53,8 @@ const buildXTicks = (xScale, formatX) => {
  * Lays out a line chart for both the screen and the PDF renderer.
  *
  * `series` is `[{points: [{x, y}], ...}]` and `dots` is `[{x, y}]`. A point whose `y` is null is
- * skipped. At least one point or dot must have a value.
+ * skipped. At least one point or dot must have a value. `xDomain` and `minLabelLength` align the
+ * chart with another one.
  */
 export const buildLineChartGeometry = ({
   series,
@@ -62,6 +63,8 @@ export const buildLineChartGeometry = ({
   height,
   formatY,
   formatX = String,
+  xDomain,
+  minLabelLength = 0,
 }) => {
   const allPoints = [...series.flatMap(item => item.points), ...dots].filter(
     hasValue,
@@ -77,15 +80,19 @@ export const buildLineChartGeometry = ({
     .ticks(yTickCount)
     .map(value => ({ label: formatY(value), top: yScale(value) }));
 
-  const labelLength = Math.max(...yTicks.map(tick => tick.label.length));
+  const labelLength = Math.max(
+    minLabelLength,
+    ...yTicks.map(tick => tick.label.length),
+  );
   const left = labelLength * TICK_CHARACTER_WIDTH + TICK_GAP;
   const right = width - MARGIN.right;
   const xScale = scaleLinear()
     .domain(
-      padDomain(
-        extent(allPoints, point => point.x),
-        0.5,
-      ),
+      xDomain ??
+        padDomain(
+          extent(allPoints, point => point.x),
+          0.5,
+        ),
     )
     .range([left + TICK_GAP, right - DOT_RADIUS]);
   const projectedDots = projectPoints(dots, xScale, yScale);
@@ -93,6 +100,7 @@ export const buildLineChartGeometry = ({
 
   return {
     plot: { left, right, top: MARGIN.top, bottom },
+    xScale,
     xTicks: buildXTicks(xScale, formatX),
     yTicks,
     dots: projectedDots,

@@ -10,7 +10,7 @@ import { formatMonth } from '../../domain/dates';
 import { formatCount } from '../../domain/format';
 import { useDataset } from '../../hooks/useDataset';
 import { useLayout } from '../../hooks/useLayout';
-import { Skyline } from './Skyline';
+import { Skyline } from '../../components/Skyline';
 
 const describeDataset = dataset =>
   dataset?.asOfMonth

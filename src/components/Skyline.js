@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { memo } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { palette } from '../../constants/tokens';
+import { palette } from '../constants/tokens';
 
 const HEIGHT = 168;
 const WINDOW_SIZE = 7;
