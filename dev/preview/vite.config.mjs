@@ -42,7 +42,9 @@ const createJsxPlugin = () => ({
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
+  cacheDir:
+    process.env.PREVIEW_CACHE_DIRECTORY ??
+    path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
   clearScreen: false,
   plugins: [createJsxPlugin(), createPdfPlugin()],
   define: { __DEV__: mode === 'development', global: 'globalThis' },

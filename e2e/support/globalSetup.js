@@ -38,6 +38,8 @@ export default async function startTestStack(config) {
   const databaseUrl = createTemporaryDatabaseUrl();
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'storeyline-e2e-'));
   const buildParameters = ['--outDir', path.join(dataDirectory, 'preview')];
+  // Vite allows one process per cache directory, so concurrent runs need one each.
+  process.env.PREVIEW_CACHE_DIRECTORY = path.join(dataDirectory, 'vite-cache');
   let services;
 
   const stopTestStack = async () => {
