@@ -135,7 +135,7 @@ export const describeEstimatedHome = ({ areaSqft, floor }, unit) =>
   ]);
 
 export const describeTypicalError = ({ typicalErrorPct }) =>
-  `Typical error ${formatPercent(typicalErrorPct, 1)}: half of such estimates are closer than that.`;
+  `Typical error ${formatPercent(typicalErrorPct, 1)}: half of estimates are closer.`;
 
 /** Returns `{title, message}` for an estimate that has an `unavailableReason`. */
 export const describeUnavailableEstimate = (estimate, unit) => {
@@ -153,7 +153,7 @@ export const describeUnavailableEstimate = (estimate, unit) => {
     );
     return {
       title: 'No estimate for this size',
-      message: `Homes sold here measure ${soldBand} ${getAreaUnitLabel(unit)}, too far from ${formatArea(estimate.areaSqft, unit)} to compare. Check the size, or choose one of the project's.`,
+      message: `Homes sold here measure ${soldBand} ${getAreaUnitLabel(unit)}, too far from ${formatArea(estimate.areaSqft, unit)} to compare. Check the size.`,
     };
   }
   return {

@@ -135,9 +135,9 @@ export const CALCULATORS = {
     icon: 'calendar-clock-outline',
     purpose: 'See the duty on an early sale, and the day it ends.',
     essentialFields: [
-      fields.sellingPrice,
       fields.purchaseDate,
       fields.saleDate,
+      fields.sellingPrice,
     ],
     calculate: calculateSellerDuty,
     getHeadline: result => ({

@@ -94,7 +94,7 @@ export const EstimateResult = ({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   result: { flexGrow: 1, gap: spacing.md },
-  outdated: { opacity: 0.5 },
+  outdated: { opacity: 0.5, pointerEvents: 'none' },
   skeleton: { gap: spacing.md },
   gaugeSkeleton: { marginVertical: spacing.xxxl },
 });
