@@ -86,7 +86,7 @@ def _name_failures(name: str) -> Iterator[None]:
         raise ImportFailedError(f"{name}: {error.strerror}") from error
 
 
-def _decode_file(path: Path) -> str:
+def decode_file(path: Path) -> str:
     match = charset_normalizer.from_bytes(path.read_bytes(), cp_isolation=_ENCODINGS).best()
     if match is None:
         raise UnreadableFileError("not text in UTF-8, Windows-1252 or UTF-16")
@@ -94,7 +94,7 @@ def _decode_file(path: Path) -> str:
 
 
 def _identify_text(file: InputFile, size_bytes: int) -> Source:
-    text = _decode_file(file.path)
+    text = decode_file(file.path)
     first_character = re.search(r"\S", text)
     if first_character is None:
         raise UnreadableFileError("the file is empty")
@@ -131,11 +131,11 @@ def _identify_sheets(file: InputFile, size_bytes: int) -> list[Source]:
 
 
 def _read_json(path: Path, layout: Layout) -> TextTable:
-    return ura_json.flatten_entries(layout, _decode_file(path))
+    return ura_json.flatten_entries(layout, decode_file(path))
 
 
 def _read_csv(path: Path, header: spreadsheets.Header, delimiter: str) -> TextTable:
-    rows = spreadsheets.iterate_csv_rows(_decode_file(path), delimiter, is_strict=True)
+    rows = spreadsheets.iterate_csv_rows(decode_file(path), delimiter, is_strict=True)
     return spreadsheets.collect_columns(header, rows)
 
 

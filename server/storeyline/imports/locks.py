@@ -31,12 +31,14 @@ def acquire_import_lock(session: Session) -> None:
 def hold_queue_lock(engine: Engine) -> Iterator[Connection]:
     """Wait for any other worker, and yield the connection that holds the queue lock."""
     with engine.connect() as connection:
-        # A detached connection is closed on exit instead of pooled, which releases the lock.
-        connection.detach()
-        _enable_keepalives(connection)
-        connection.execute(select(func.pg_advisory_lock(QUEUE_LOCK_KEY)))
-        connection.commit()
-        yield connection
+        try:
+            _enable_keepalives(connection)
+            connection.execute(select(func.pg_advisory_lock(QUEUE_LOCK_KEY)))
+            connection.commit()
+            yield connection
+        finally:
+            # Closing the connection, instead of returning it to the pool, releases the lock.
+            connection.invalidate()
 
 
 def _enable_keepalives(connection: Connection) -> None:

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from statistics import median
 from typing import NamedTuple
 
@@ -55,6 +56,7 @@ def locate_sites(session: Session, sites: Sequence[Site]) -> list[Position]:
     return positions
 
 
+@lru_cache(maxsize=1 << 14)
 def _normalize_street(street: str) -> str:
     """Normalize the first street of "A ROAD/B LANE". OneMap spells "ST." as "SAINT"."""
     first_street = street.upper().replace("\\", "/").partition("/")[0]

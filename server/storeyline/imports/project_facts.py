@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from storeyline.imports.models import ProjectAttributes, ProjectIdentity
 from storeyline.imports.names import format_project_name, format_title
 from storeyline.imports.positions import Coordinates, Site, locate_sites
+from storeyline.imports.records import copy_rows
 from storeyline.imports.registry import ProjectRegistry
 from storeyline.imports.tenure import parse_tenure
 from storeyline.projects.models import Project, Transaction
@@ -47,9 +48,12 @@ def refresh_projects(session: Session, registry: ProjectRegistry) -> bool:
         for name, value in rows.pop(project.id, {}).items():
             if getattr(project, name) != value:
                 setattr(project, name, value)
-    session.add_all(Project(id=project_id, **row) for project_id, row in rows.items())
-    has_changes = bool(session.new or session.dirty or session.deleted)
+    has_changes = bool(rows or session.dirty or session.deleted)
     session.flush()
+    if rows:
+        column_names = ["id", *next(iter(rows.values()))]
+        new_rows = ((project_id, *row.values()) for project_id, row in rows.items())
+        copy_rows(session, Project, column_names, new_rows)
     return has_changes
 
 

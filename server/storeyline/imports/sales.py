@@ -109,7 +109,8 @@ def _compare_snapshot(
     changes = ChangeSet(Sale)
     comparison = Comparison(stored, sales)
     changes.already_stored_count = len(comparison.take_pairs(_get_published_fields))
-    for stored_sale, sale in comparison.take_pairs(get_sale_key):
+    # Authority is per district, so a sale never pairs with one in another district.
+    for stored_sale, sale in comparison.take_pairs(lambda s: (s.district, get_sale_key(s))):
         if get_authority(sale) is Authority.REPLACE:
             changes.replaced.append((stored_sale, copy_unit_details(sale, stored_sale)))
         else:

@@ -1,6 +1,8 @@
 """Runs an import: every file and the derived tables, in the caller's transaction."""
 
-from collections.abc import Callable, Sequence
+import gc
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import contextmanager
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -20,6 +22,7 @@ from storeyline.projects.models import Project
 
 E_SERVICE_ROW_LIMIT = 10_000
 MAX_LISTED_ERRORS = 20
+GARBAGE_COLLECTION_THRESHOLD = 1_000_000
 # The share of the progress bar that the files take; the derived tables take the rest.
 FILES_PROGRESS_SHARE = 0.75
 
@@ -56,12 +59,23 @@ def run_import(
     sources.sort(key=lambda source: list(_LOADERS).index(source.layout))
     report_progress("Waiting for another import", 0)
     acquire_import_lock(session)
-    with session.begin_nested() as savepoint:
+    with _defer_garbage_collection(), session.begin_nested() as savepoint:
         summary = _load_sources(session, sources, options, report_progress)
         if options.dry_run:
             savepoint.rollback()
     report_progress("Finishing", 1)
     return summary
+
+
+@contextmanager
+def _defer_garbage_collection() -> Iterator[None]:
+    """An import allocates millions of acyclic tuples, which frequent collections only rescan."""
+    thresholds = gc.get_threshold()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    try:
+        yield
+    finally:
+        gc.set_threshold(*thresholds)
 
 
 def _load_sources(
