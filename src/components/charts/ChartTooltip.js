@@ -6,15 +6,20 @@ import { AppText } from '../AppText';
 const POINT_GAP = 12;
 
 /** A value beside `point` (`{left, top}`), on the side that has more room in `size`. */
-export const ChartTooltip = ({ point, size, title, detail }) => {
+export const ChartTooltip = ({
+  point,
+  size,
+  title,
+  detail,
+  isAbove = point.top >= size.height / 2,
+}) => {
   const horizontal =
     point.left < size.width / 2
       ? { left: point.left + POINT_GAP }
       : { right: size.width - point.left + POINT_GAP };
-  const vertical =
-    point.top < size.height / 2
-      ? { top: point.top + POINT_GAP }
-      : { bottom: size.height - point.top + POINT_GAP };
+  const vertical = isAbove
+    ? { bottom: size.height - point.top + POINT_GAP }
+    : { top: point.top + POINT_GAP };
   return (
     <View style={[styles.tooltip, horizontal, vertical]}>
       <AppText variant="bodyStrong" color={palette.textInverse}>

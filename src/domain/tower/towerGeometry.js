@@ -5,7 +5,7 @@ export const CELL_GAP = 4;
 const MIN_CELL_PITCH = 48;
 const MIN_ROW_PITCH = 16;
 const MAX_ROW_PITCH = 84;
-const MIN_COLUMN_PITCH = { stacks: 68, sizes: 84 };
+const MIN_COLUMN_PITCH = 66;
 const MAX_COLUMN_PITCH = 200;
 const REGION_SIZE = 280;
 
@@ -26,7 +26,7 @@ export const measureGrid = (grid, viewport) => {
   );
   const columnPitch = clamp(
     viewport.width / grid.columns.length,
-    grid.hasStacks ? MIN_COLUMN_PITCH.stacks : MIN_COLUMN_PITCH.sizes,
+    MIN_COLUMN_PITCH,
     MAX_COLUMN_PITCH,
   );
   return {

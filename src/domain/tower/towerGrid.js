@@ -3,6 +3,7 @@ import { group, max, min, mode, range } from 'd3-array';
 const BAND_FLOOR_COUNT = 5;
 const MAX_EXACT_SIZE_COUNT = 12;
 const SIZE_GROUP_RATIO = 1.06;
+const CORNER_SIZE = 9;
 
 /** The view of a project's sales by unit size. Any other view is a block. */
 export const SIZES_VIEW = 'sizes';
@@ -165,8 +166,14 @@ export const buildTowerGrid = ({ project, sales, view }) => {
   return { hasStacks, floors, columns, cells };
 };
 
-/** The cell with the most recent sale. */
-export const findLatestCell = grid =>
-  grid.cells
+/** The cell to select at first: the latest sale in the top-left corner, which is in view. */
+export const findInitialCell = grid => {
+  const soldCells = grid.cells
     .filter(cell => cell.sale)
-    .sort((a, b) => compareRecency(a.sale, b.sale))[0];
+    .sort((a, b) => compareRecency(a.sale, b.sale));
+  return (
+    soldCells.find(
+      cell => cell.rowIndex < CORNER_SIZE && cell.columnIndex < CORNER_SIZE,
+    ) ?? soldCells[0]
+  );
+};

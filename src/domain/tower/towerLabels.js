@@ -1,13 +1,13 @@
 import { formatMonth } from '../dates';
 import {
-  formatAreaBand,
+  formatAreaValue,
   formatCompactSgd,
   formatCount,
   formatFloor,
   formatFloorRange,
   formatNumber,
 } from '../format';
-import { convertRate } from '../units';
+import { convertRate, getAreaUnitLabel } from '../units';
 
 const VALUE_FORMATTERS = {
   rate: (sale, unit) => formatNumber(convertRate(sale.psf, unit)),
@@ -21,19 +21,32 @@ export const listValueOptions = unit => [
   { value: 'date', label: 'Date' },
 ];
 
-/** A sold cell's text for one of `listValueOptions`. A cell that spans floors also names its band. */
-export const describeCell = (cell, valueKey, unit) => ({
-  value: VALUE_FORMATTERS[valueKey](cell.sale, unit),
-  detail: cell.rowSpan > 1 ? formatFloorRange(cell.sale) : null,
-});
+/**
+ * A sold cell's text for one of `listValueOptions`. A cell that spans floors has room for its
+ * sale's month, which shows how current the colour is; beside the date it names its band.
+ */
+export const describeCell = (cell, valueKey, unit) => {
+  const detail =
+    valueKey === 'date'
+      ? formatFloorRange(cell.sale)
+      : formatMonth(cell.sale.date);
+  return {
+    value: VALUE_FORMATTERS[valueKey](cell.sale, unit),
+    detail: cell.rowSpan > 1 ? detail : null,
+  };
+};
 
-/** A stack over its usual size, or a size alone. */
-export const describeColumn = (column, unit) => {
-  const size =
-    column.areaFromSqft === null ? null : formatAreaBand(column, unit);
-  return column.stack === null
-    ? { title: size, detail: null }
-    : { title: column.stack, detail: size };
+/** A stack over its usual size, or a range of sizes on two lines. */
+export const describeColumn = ({ stack, areaFromSqft, areaToSqft }, unit) => {
+  const from = formatAreaValue(areaFromSqft, unit);
+  const to = formatAreaValue(areaToSqft, unit);
+  if (stack !== null) {
+    return { title: stack, detail: areaFromSqft === null ? null : from };
+  }
+  return {
+    title: from,
+    detail: from === to ? getAreaUnitLabel(unit) : `to ${to}`,
+  };
 };
 
 export const formatFloorLabel = floor => `#${formatFloor(floor)}`;

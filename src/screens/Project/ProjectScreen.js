@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { AddToPortfolioDialog } from '../../components/AddToPortfolioDialog';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { describeLocation } from '../../domain/labels';
@@ -24,6 +25,7 @@ export const ProjectScreen = ({ navigation, route }) => {
   const { recentProjects } = useServices();
   const resources = useProjectResources(projectId);
   const [periodMonths, setPeriodMonths] = useState(DEFAULT_PERIOD_MONTHS);
+  const [openDialog, setOpenDialog] = useState(null);
   const project = resources.project.data;
   const queries = listQueries(resources);
 
@@ -38,9 +40,23 @@ export const ProjectScreen = ({ navigation, route }) => {
     icon: 'view-grid',
     onPress: () => navigation.navigate('Tower', { projectId }),
   };
-  const actions = isPhone ? [] : [{ ...towerAction, isPrimary: true }];
+  const addAction = {
+    label: 'Add to portfolio',
+    icon: 'playlist-plus',
+    onPress: () => setOpenDialog('portfolio'),
+  };
+  const actions = isPhone
+    ? []
+    : [addAction, { ...towerAction, isPrimary: true }];
   const footer = isPhone && (
-    <ActionButton {...towerAction} style={styles.footerButton} />
+    <>
+      <ActionButton
+        {...addAction}
+        variant="secondary"
+        style={styles.footerButton}
+      />
+      <ActionButton {...towerAction} style={styles.footerButton} />
+    </>
   );
 
   return (
@@ -65,6 +81,12 @@ export const ProjectScreen = ({ navigation, route }) => {
           />
         )}
       </RequestState>
+      {openDialog === 'portfolio' && (
+        <AddToPortfolioDialog
+          projects={[project]}
+          onClose={() => setOpenDialog(null)}
+        />
+      )}
     </ScreenLayout>
   );
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -63,7 +64,7 @@ const CheckPriceButton = ({ project, grid, cell, onPress }) => {
   );
 };
 
-export const CellPanel = props => {
+export const CellPanel = memo(props => {
   const { isUnit, title, subtitle } = useCellHeading(props.grid, props.cell);
   return (
     <Card style={styles.panel}>
@@ -83,7 +84,7 @@ export const CellPanel = props => {
       <CheckPriceButton {...props} />
     </Card>
   );
-};
+});
 
 export const CellDialog = ({ onClose, ...props }) => {
   const { isUnit, title, subtitle } = useCellHeading(props.grid, props.cell);

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,6 +23,8 @@ import { listUnitGains } from '../../domain/tower/unitGains';
 import { useUnit } from '../../hooks/useUnit';
 import { SaleHistoryRow } from './SaleHistoryRow';
 
+const COLLAPSED_SALE_COUNT = 10;
+
 const GainBanner = ({ gain }) => {
   const isLoss = gain.amount < 0;
   const rate =
@@ -31,8 +35,8 @@ const GainBanner = ({ gain }) => {
     <NoticeBanner
       tone={isLoss ? 'loss' : 'gain'}
       icon={isLoss ? 'trending-down' : 'trending-up'}
-      title={`Last owner ${isLoss ? 'lost' : 'gained'} ${formatSgd(Math.abs(gain.amount))}`}
-      message={`${rate}, before costs`}
+      title={`Last owner ${isLoss ? 'lost' : 'gained'} ${formatSgd(Math.abs(gain.amount))} before costs`}
+      message={rate}
     />
   );
 };
@@ -40,6 +44,7 @@ const GainBanner = ({ gain }) => {
 /** The sales behind a cell. Only a cell that is one unit (`isUnit`) shows gains between them. */
 export const CellHistory = ({ cell, isUnit, medianPsf }) => {
   const unit = useUnit();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { sale: latestSale, history } = cell;
   if (latestSale === null) {
     return (
@@ -52,6 +57,9 @@ export const CellHistory = ({ cell, isUnit, medianPsf }) => {
   }
 
   const gains = isUnit ? listUnitGains(history) : [];
+  const visibleSales = isExpanded
+    ? history
+    : history.slice(0, COLLAPSED_SALE_COUNT);
   const describeSale = sale => {
     if (!isUnit) {
       return formatArea(sale.areaSqft, unit);
@@ -90,9 +98,16 @@ export const CellHistory = ({ cell, isUnit, medianPsf }) => {
             </AppText>
           )}
         </View>
-        {history.map(sale => (
+        {visibleSales.map(sale => (
           <SaleHistoryRow key={sale.id} sale={sale} note={describeSale(sale)} />
         ))}
+        {visibleSales.length < history.length && (
+          <ActionButton
+            label="Show all sales"
+            variant="plain"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </View>
     </>
   );

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { palette, spacing } from '../../constants/tokens';
+import { spacing } from '../../constants/tokens';
 import {
   describeColumn,
   formatFloorLabel,
@@ -47,11 +47,7 @@ export const ColumnLabels = memo(({ ref, columns, columnPitch, unit }) => (
           testID="column-label"
           style={[styles.column, { width: columnPitch }]}
         >
-          <AppText
-            variant={column.stack === null ? 'label' : 'bodyStrong'}
-            color={palette.text}
-            {...FIXED_SCALE}
-          >
+          <AppText variant="bodyStrong" {...FIXED_SCALE}>
             {title}
           </AppText>
           {detail !== null && (

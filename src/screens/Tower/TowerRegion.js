@@ -32,7 +32,7 @@ const renderCellText = ({ cell, geometry, valueKey, unit }) => {
         x={x}
         y={y + 13}
         fontFamily={fontFamilies.regular}
-        fontSize={12}
+        fontSize={11}
       >
         {detail}
       </SvgText>
@@ -55,7 +55,7 @@ export const TowerRegion = memo(
             key={colors.backgroundColor}
             fill={colors.color}
             fontFamily={fontFamilies.semiBold}
-            fontSize={valueKey === 'date' ? 12 : 13}
+            fontSize={valueKey === 'date' ? 11.5 : 13}
             textAnchor="middle"
           >
             <Path

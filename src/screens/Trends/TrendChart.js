@@ -55,6 +55,10 @@ const TrendPlot = ({ points, selectedPoint, onQuarterChange, size }) => {
     .find(line => line.key === INDEX_SERIES.key)
     ?.points.find(point => point.quarter === selectedPoint.quarter);
 
+  // The tooltip sits at the end of the plot that is farther from the line.
+  const isMarkerHigh = marker?.top < index.plot.bottom / 2;
+  const tooltipTop = isMarkerHigh ? index.plot.bottom : 0;
+
   const handleTouch = ({ x }) =>
     onQuarterChange(least(bars, bar => Math.abs(bar.center - x)).point.quarter);
 
@@ -106,9 +110,10 @@ const TrendPlot = ({ points, selectedPoint, onQuarterChange, size }) => {
       <ChartTooltip
         point={{
           left: selectedBar.center,
-          top: marker ? marker.top + 12 : index.plot.top,
+          top: tooltipTop,
         }}
         size={size}
+        isAbove={isMarkerHigh}
         {...describePoint(selectedPoint)}
       />
       <ChartTouchArea onTouch={handleTouch} />
