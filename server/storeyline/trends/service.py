@@ -75,7 +75,7 @@ def get_trend(session: Session, *, market_slice: MarketSlice) -> TrendResponse:
     )
 
 
-def build_drill_item(row: Row[Any], *, as_of_month: date | None) -> dict[str, Any]:
+def build_drill_item(row: Row[*tuple[Any, ...]], *, as_of_month: date | None) -> dict[str, Any]:
     """`row` holds the DRILL_COLUMN_NAMES columns of Project, then the volume."""
     *values, volume = row
     project = dict(zip(DRILL_COLUMN_NAMES, values, strict=True))

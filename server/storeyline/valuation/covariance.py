@@ -1,7 +1,7 @@
 """How alike two units of one project are priced, once the market model is accounted for.
 
 Amplitudes are standard deviations in log psf. Lengths are in log area, log floor or months. The
-values maximize the likelihood of the resales of 2025, each predicted from earlier sales.
+values were tuned for the likelihood of the resales of 2025, each predicted from earlier sales.
 """
 
 import numpy as np
@@ -10,45 +10,60 @@ from storeyline.trends.sales import FloatArray, Records, compute_log_area, compu
 
 LEVEL_AMPLITUDE = 0.08
 
-AREA_SLOPE_AMPLITUDE = 0.134
-AREA_CURVE_AMPLITUDE = 0.091
-AREA_CURVE_LENGTH = 0.4
+AREA_SLOPE_AMPLITUDE = 0.117
+AREA_CURVE_AMPLITUDE = 0.085
+AREA_CURVE_LENGTH = 0.48
 # Units of nearly the same area share a layout, and those of the same area often a stack.
-LAYOUT_AMPLITUDE = 0.046
+LAYOUT_AMPLITUDE = 0.042
 LAYOUT_LENGTH = 0.043
-SAME_AREA_AMPLITUDE = 0.02
+SAME_AREA_AMPLITUDE = 0.019
 # Wide enough that an area typed in whole square feet matches its recorded square metres.
 SAME_AREA_LENGTH = 0.003
+# Both vary more among a project's larger units and in newer projects.
+LAYOUT_PER_RELATIVE_LOG_AREA = 0.63
+LAYOUT_PER_LOG_AREA = 0.2
+LAYOUT_PER_LOG_AGE = -0.5
 
 FLOOR_SLOPE_AMPLITUDE = 0.011
 FLOOR_CURVE_AMPLITUDE = 0.0125
 FLOOR_CURVE_AREA_LENGTH = 0.54
 
-PROJECT_DRIFT_AMPLITUDE = 0.034
+PROJECT_DRIFT_AMPLITUDE = 0.04
 PROJECT_DRIFT_MONTHS = 150
-SIZE_DRIFT_AMPLITUDE = 0.055
+SIZE_DRIFT_AMPLITUDE = 0.0575
 SIZE_DRIFT_MONTHS = 107
-SIZE_DRIFT_LENGTH = 0.385
+SIZE_DRIFT_LENGTH = 0.36
 
 # The developer's prices differ from resale prices, overall and by size.
 NEW_SALE_AMPLITUDE = 0.023
-NEW_SALE_SIZE_AMPLITUDE = 0.027
+NEW_SALE_SIZE_AMPLITUDE = 0.031
 
 # Factors on every amplitude but the level's.
-CORE_CENTRAL_FACTOR = 1.11
-FREEHOLD_FACTOR = 0.81
+CORE_CENTRAL_FACTOR = 1.15
+FREEHOLD_FACTOR = 0.8
 
 # What the records do not show (facing, condition, urgency), and the slopes of its logarithm.
-NOISE_AMPLITUDE = 0.0185
-NOISE_PER_ELAPSED_MONTH = 0.028
-NOISE_PER_LOG_AREA = 0.18
-NOISE_PER_LOG_AGE = 0.37
-NOISE_ON_LOW_FLOORS = 0.27
+NOISE_AMPLITUDE = 0.019
+NOISE_PER_ELAPSED_MONTH = 0.026
+NOISE_PER_LOG_AREA = 0.16
+NOISE_PER_LOG_AGE = 0.15
+NOISE_ON_LOW_FLOORS = 0.23
 MAX_LOW_FLOOR = 5
 
 
 def compute_distances(left: FloatArray, right: FloatArray) -> FloatArray:
     return np.abs(left[:, None] - right)
+
+
+def compute_layout_factors(
+    log_areas: FloatArray, *, traits: Records, mean_log_area: float
+) -> FloatArray:
+    log_factors = (
+        LAYOUT_PER_RELATIVE_LOG_AREA * (log_areas - mean_log_area)
+        + LAYOUT_PER_LOG_AREA * log_areas
+        + LAYOUT_PER_LOG_AGE * traits["log_age"]
+    )
+    return np.asarray(np.exp(log_factors))
 
 
 def compute_covariance(
@@ -63,10 +78,14 @@ def compute_covariance(
     curve_distances = area_distances / AREA_CURVE_LENGTH
     size_similarity = np.exp(-area_distances / SIZE_DRIFT_LENGTH)
 
-    area_terms = (
-        AREA_SLOPE_AMPLITUDE**2 * np.outer(left_areas - mean_log_area, right_areas - mean_log_area)
-        + AREA_CURVE_AMPLITUDE**2 * (1 + curve_distances) * np.exp(-curve_distances)
-        + LAYOUT_AMPLITUDE**2 * np.exp(-area_distances / LAYOUT_LENGTH)
+    area_terms = AREA_SLOPE_AMPLITUDE**2 * np.outer(
+        left_areas - mean_log_area, right_areas - mean_log_area
+    ) + AREA_CURVE_AMPLITUDE**2 * (1 + curve_distances) * np.exp(-curve_distances)
+    layout_terms = np.outer(
+        compute_layout_factors(left_areas, traits=traits, mean_log_area=mean_log_area),
+        compute_layout_factors(right_areas, traits=traits, mean_log_area=mean_log_area),
+    ) * (
+        LAYOUT_AMPLITUDE**2 * np.exp(-area_distances / LAYOUT_LENGTH)
         + SAME_AREA_AMPLITUDE**2 / (1 + (area_distances / SAME_AREA_LENGTH) ** 2)
     )
     floor_terms = FLOOR_SLOPE_AMPLITUDE**2 * np.outer(left_floors, right_floors)
@@ -83,9 +102,8 @@ def compute_covariance(
     factor = (
         CORE_CENTRAL_FACTOR ** traits["is_core_central"] * FREEHOLD_FACTOR ** traits["is_freehold"]
     )
-    return np.asarray(
-        LEVEL_AMPLITUDE**2 + factor**2 * (area_terms + floor_terms + drift_terms + new_sale_terms)
-    )
+    terms = area_terms + layout_terms + floor_terms + drift_terms + new_sale_terms
+    return np.asarray(LEVEL_AMPLITUDE**2 + factor**2 * terms)
 
 
 def compute_noise_variances(units: Records, *, traits: Records, target_month: int) -> FloatArray:

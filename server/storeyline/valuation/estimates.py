@@ -17,7 +17,7 @@ RANGE_SCORE = 1.57
 
 # No estimate is given for an area this many times beyond the sold ones, or this uncertain.
 MAX_AREA_RATIO = 1.75
-MAX_STANDARD_DEVIATION = 0.14
+MAX_STANDARD_DEVIATION = 0.19
 
 MAX_COMPARABLE_COUNT = 8
 MIN_COMPARABLE_WEIGHT = 0.005
@@ -76,7 +76,8 @@ def estimate_unit(
     unit = model.build_unit(area_sqft=area_sqft, floor=floor)
     prediction = model.predict_unit(unit)
     if prediction.standard_deviation > MAX_STANDARD_DEVIATION:
-        return "tooFewSales"
+        is_among_sold_sizes = model.min_area_sqft <= area_sqft <= model.max_area_sqft
+        return "tooFewSales" if is_among_sold_sizes else "sizeOutOfRange"
     return Estimate(unit, prediction)
 
 

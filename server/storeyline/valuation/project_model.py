@@ -14,12 +14,16 @@ MAX_SALE_COUNT = 256
 KEPT_SALES_PER_AREA = 2
 
 # Degrees of freedom of the Student's t distribution by which outliers lose weight.
-OUTLIER_DEGREES_OF_FREEDOM = 3.1
+OUTLIER_DEGREES_OF_FREEDOM = 3.3
 
 # A project whose sales scatter more than expected gets a wider range, and the reverse.
 SCATTER_PRIOR_SALE_COUNT = 8
 MAX_SQUARED_SCORE = 9
-SCATTER_EXPONENT = 0.27
+SCATTER_EXPONENT = 0.32
+
+# A unit unlike those that have sold tends to sell for less than the process's mean. The estimate
+# is lowered by this share of the mean's standard deviation.
+UNCERTAINTY_DISCOUNT = 0.1
 
 # A unit is estimated as a new sale while most sales of the latest months are new sales.
 RECENT_MONTHS = 3
@@ -107,10 +111,12 @@ class ProjectModel:
     def predict_unit(self, unit: Records) -> Prediction:
         sale_covariances = self.compute_covariance(unit, self.sales)[0]
         sale_weights = linalg.cho_solve(self.cholesky_factor, sale_covariances)
-        prior_variance = self.compute_covariance(unit, unit)[0, 0] + self.compute_noise(unit)[0]
-        variance = prior_variance - sale_weights @ sale_covariances
+        mean_variance = self.compute_covariance(unit, unit)[0, 0] - sale_weights @ sale_covariances
+        variance = mean_variance + self.compute_noise(unit)[0]
         return Prediction(
-            log_psf=float(self.predict_log_psf(unit)[0]),
+            log_psf=float(
+                self.predict_log_psf(unit)[0] - UNCERTAINTY_DISCOUNT * mean_variance**0.5
+            ),
             standard_deviation=float(np.sqrt(variance) * self.scatter**SCATTER_EXPONENT),
             sale_weights=sale_weights,
         )
