@@ -1,3 +1,95 @@
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { useCallback, useState } from 'react';
 
-export const ShortlistScreen = () => <ScreenLayout title="Shortlist" />;
+import { EmptyState } from '../../components/EmptyState';
+import { RankingLayout } from '../../components/rankings/RankingLayout';
+import { listShortlistRanks } from '../../domain/rankings/figures';
+import { getPreset } from '../../domain/rankings/presets';
+import { describeRowCount } from '../../domain/rankings/rowText';
+import {
+  buildPresetSettings,
+  buildShortlistParams,
+  changePreset,
+} from '../../domain/rankings/shortlistSettings';
+import { useMarketQuery } from '../../hooks/useMarketQuery';
+import { useRankingView } from '../../hooks/useRankingView';
+import { useRouteParam } from '../../hooks/useRouteParam';
+import { SavedFilters, SavedFiltersDialog } from './SavedFilters';
+import { ShortlistControls } from './ShortlistControls';
+
+const NoProjects = ({ criteria, onCriteriaChange }) => {
+  const hasFilters = Object.keys(criteria).length > 0;
+  return (
+    <EmptyState
+      icon="filter-remove-outline"
+      title="No projects match"
+      message={`Try a longer period or ${hasFilters ? 'fewer filters' : 'another list'}.`}
+      action={
+        hasFilters && {
+          label: 'Clear filters',
+          onPress: () => onCriteriaChange({}),
+        }
+      }
+    />
+  );
+};
+
+export const ShortlistScreen = ({ route }) => {
+  const [settings, setSettings] = useState(() =>
+    buildPresetSettings(route.params?.preset ?? 'hotSellers'),
+  );
+  const [dialog, setDialog] = useState(null);
+  const { preset, criteria, sort } = settings;
+  const updateSettings = changes => setSettings({ ...settings, ...changes });
+  const setSort = nextSort => updateSettings({ sort: nextSort });
+  const setCriteria = nextCriteria =>
+    updateSettings({ criteria: nextCriteria });
+
+  const showPreset = useCallback(
+    nextPreset => setSettings(buildPresetSettings(nextPreset)),
+    [],
+  );
+  const arrivalCount = useRouteParam('preset', showPreset);
+
+  const query = useMarketQuery({
+    path: '/shortlist',
+    params: buildShortlistParams(settings),
+    keepsPreviousData: true,
+  });
+  const ranking = query.data;
+  const view = useRankingView({ ranking, preset, sort, onSortChange: setSort });
+
+  const savedFilterProps = {
+    settings,
+    onApply: setSettings,
+    onDialogChange: setDialog,
+  };
+
+  return (
+    <>
+      <RankingLayout
+        key={arrivalCount}
+        title="Shortlist"
+        subtitle={getPreset(preset).label}
+        heading={ranking ? describeRowCount(ranking) : 'Projects'}
+        query={query}
+        view={view}
+        ranks={listShortlistRanks(preset)}
+        criteria={criteria}
+        onCriteriaChange={setCriteria}
+        hasMarketFilters
+        controls={
+          <ShortlistControls
+            settings={settings}
+            onPresetChange={value => setSettings(changePreset(settings, value))}
+            onPeriodChange={periodMonths => updateSettings({ periodMonths })}
+            savedFilters={<SavedFilters {...savedFilterProps} />}
+          />
+        }
+        emptyContent={
+          <NoProjects criteria={criteria} onCriteriaChange={setCriteria} />
+        }
+      />
+      {dialog && <SavedFiltersDialog dialog={dialog} {...savedFilterProps} />}
+    </>
+  );
+};
