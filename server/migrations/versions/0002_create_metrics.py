@@ -42,6 +42,12 @@ def upgrade() -> None:
         ["period_months", "z", "x"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_project_metrics_period_months_volume"),
+        "project_metrics",
+        ["period_months", "volume"],
+        unique=False,
+    )
     op.create_table(
         "metrics_documents",
         sa.Column("period_months", sa.SmallInteger(), nullable=False),

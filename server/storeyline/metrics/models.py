@@ -17,7 +17,10 @@ class ProjectMetrics(ProjectPeriodKey, Located, Base):
     """Everything that a ranking filters or sorts on, so that it scans one narrow table."""
 
     __tablename__ = "project_metrics"
-    __table_args__ = (Index(None, "period_months", "z", "x"),)
+    __table_args__ = (
+        Index(None, "period_months", "z", "x"),
+        Index(None, "period_months", "volume"),
+    )
 
     # The tie-breaker: the position in an ordering by volume, then name, then id.
     volume_rank: Mapped[int]

@@ -9,12 +9,15 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     Double,
+    FromClause,
     Integer,
     Label,
     Select,
     SQLColumnExpression,
     and_,
+    asc,
     bindparam,
+    desc,
     exists,
     func,
     null,
@@ -35,6 +38,9 @@ UNBOUNDED = 2**62
 
 PERIOD = bindparam("period", type_=Integer)
 CHORD = build_chord(ProjectMetrics)
+# Most projects have few or no sales. Stating these, even where implied, lets an index skip them.
+HAS_SALES = ProjectMetrics.volume > 0
+HAS_ENOUGH_SALES = ProjectMetrics.volume >= MIN_RECORD_COUNT
 
 SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
     "price": [ProjectMetrics.median_psf],
@@ -53,12 +59,9 @@ SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
 }
 PRESET_CONDITIONS: dict[Preset | None, ColumnElement[bool]] = {
     None: true(),
-    "hotSellers": ProjectMetrics.volume > 0,
-    "undervalued": and_(
-        ProjectMetrics.vs_district_pct <= MAX_UNDERVALUED_PCT,
-        ProjectMetrics.volume >= MIN_RECORD_COUNT,
-    ),
-    "cheapDeals": ProjectMetrics.deal_discount_pct.is_not(None),
+    "hotSellers": HAS_SALES,
+    "undervalued": HAS_ENOUGH_SALES & (ProjectMetrics.vs_district_pct <= MAX_UNDERVALUED_PCT),
+    "cheapDeals": HAS_ENOUGH_SALES & ProjectMetrics.deal_discount_pct.is_not(None),
 }
 
 # The matching prices of a SizePrices row are those at these 1-based indexes, inclusive.
@@ -85,9 +88,8 @@ FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "max_psf": ProjectMetrics.median_psf <= bindparam("max_psf"),
     "min_yield_pct": ProjectMetrics.yield_pct >= bindparam("min_yield_pct"),
     "min_volume": ProjectMetrics.volume >= bindparam("min_volume"),
-    "min_price": exists().where(
-        SizePrices.project_id == ProjectMetrics.project_id, HAS_MATCHING_SALE
-    ),
+    "min_price": HAS_SALES
+    & exists().where(SizePrices.project_id == ProjectMetrics.project_id, HAS_MATCHING_SALE),
 }
 
 
@@ -106,8 +108,11 @@ def build_filter_values(criteria: RankingCriteria) -> dict[str, object]:
     return values
 
 
-def apply_order(keys: Sequence[ColumnElement[Any]], order: Order) -> list[ColumnElement[Any]]:
-    return [(key.asc() if order == "asc" else key.desc()).nulls_last() for key in keys]
+def list_sort_columns(
+    rows: FromClause, labels: Sequence[Label[Any]], order: Order
+) -> list[ColumnElement[Any]]:
+    direction = asc if order == "asc" else desc
+    return [*(direction(rows.c[label.name]).nulls_last() for label in labels), rows.c.volume_rank]
 
 
 @lru_cache(maxsize=256)
@@ -121,11 +126,11 @@ def build_ranking_query(
     labels: list[Label[Any]] = [
         key.label(f"sort_key_{index}") for index, key in enumerate(SORT_KEYS[rank])
     ]
-    top = (
+    # Materialized, because under a LIMIT the planner would sort every row to start fast.
+    matches = (
         select(
             ProjectMetrics.project_id,
             ProjectMetrics.volume_rank,
-            func.count().over().label("total_count"),
             (CHORD if "max_chord" in filter_names else null()).label("chord"),
             *labels,
         )
@@ -134,13 +139,18 @@ def build_ranking_query(
             PRESET_CONDITIONS[preset],
             *(FILTER_CONDITIONS[name] for name in filter_names),
         )
-        .order_by(*apply_order(labels, order), ProjectMetrics.volume_rank)
+        .cte("matches")
+        .prefix_with("MATERIALIZED")
+    )
+    top = (
+        select(matches)
+        .order_by(*list_sort_columns(matches, labels, order))
         .limit(MAX_ROW_COUNT)
         .subquery()
     )
     query = (
         select(
-            top.c.total_count,
+            select(func.count()).select_from(matches).scalar_subquery().label("total_count"),
             top.c.chord,
             MetricsDocument.project_json,
             MetricsDocument.metrics_json,
@@ -148,7 +158,7 @@ def build_ranking_query(
         )
         .join_from(top, MetricsDocument, MetricsDocument.project_id == top.c.project_id)
         .where(MetricsDocument.period_months == PERIOD)
-        .order_by(*apply_order([top.c[label.name] for label in labels], order), top.c.volume_rank)
+        .order_by(*list_sort_columns(top, labels, order))
     )
     if "min_price" not in filter_names:
         return query
