@@ -62,8 +62,8 @@ export const DateField = ({ label, hint, error, value, onChange }) => {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   parts: { flexDirection: 'row', gap: spacing.sm },
-  day: { flex: 4 },
+  day: { flex: 4, minWidth: 72 },
   month: { flex: 9 },
-  year: { flex: 5 },
+  year: { flex: 5, minWidth: 80 },
   invalid: { borderColor: palette.loss },
 });
