@@ -1,7 +1,7 @@
 import { parseJsonObject } from './parseJsonObject';
 import { isProjectPath } from './projectRequests';
 import { RequestError } from './RequestError';
-import { buildRequestUrl } from './requestUrl';
+import { buildRequestUrl, parseRequestParams } from './requestUrl';
 
 /**
  * @typedef {object} Snapshot What is known about one request.
@@ -96,5 +96,11 @@ export const createMarketData = ({ httpClient, responseCache, clock }) => {
     failure: 'connection',
   });
 
-  return { loadSnapshot, readSnapshot };
+  /** Lists the `params` of each cached request of `path`, most recently used first. */
+  const listCachedParams = async path => {
+    const keys = await responseCache.listKeys(`${path}?`);
+    return keys.map(parseRequestParams);
+  };
+
+  return { loadSnapshot, readSnapshot, listCachedParams };
 };

@@ -15,3 +15,12 @@ export const buildRequestUrl = ({ path, params = {} }) => {
     .join('&');
   return query ? `${path}?${query}` : path;
 };
+
+/** Returns the parameters of a `buildRequestUrl` result as text. A repeated one keeps its last value. */
+export const parseRequestParams = url =>
+  Object.fromEntries(
+    url
+      .split(/[?&]/)
+      .slice(1)
+      .map(pair => pair.split('=').map(decodeURIComponent)),
+  );

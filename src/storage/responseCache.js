@@ -141,5 +141,15 @@ export const createResponseCache = ({
       false,
     ),
 
+  /** Lists the keys that start with `prefix`, most recently used first. */
+  listKeys: prefix =>
+    runExclusive(async ({ database }) => {
+      const rows = await database.execute(
+        'SELECT key FROM entries WHERE instr(key, ?) = 1 ORDER BY use_order DESC',
+        [prefix],
+      );
+      return rows.map(row => row.key);
+    }, []),
+
   getSizeBytes: () => runExclusive(({ usage }) => usage.sizeBytes, 0),
 });

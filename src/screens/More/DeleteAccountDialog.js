@@ -1,5 +1,5 @@
+import { ConfirmActionDialog } from '../../components/ConfirmActionDialog';
 import { useServices } from '../../hooks/useServices';
-import { ConfirmActionDialog } from './ConfirmActionDialog';
 
 export const DeleteAccountDialog = ({ email, onClose }) => {
   const { session } = useServices();

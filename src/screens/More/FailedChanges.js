@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { ActionButton } from '../../components/ActionButton';
+import { ConfirmActionDialog } from '../../components/ConfirmActionDialog';
 import { useServices } from '../../hooks/useServices';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { describeSyncFailure } from '../../services/errorMessages';
-import { ConfirmActionDialog } from './ConfirmActionDialog';
 import { RowGroup } from './RowGroup';
 
 /** The changes that the server refused, each with a way to discard it. */

@@ -3,12 +3,12 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { ConfirmActionDialog } from '../../components/ConfirmActionDialog';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MAX_CACHE_BYTES } from '../../constants/limits';
 import { formatByteSize } from '../../domain/format';
 import { useServices } from '../../hooks/useServices';
 import { useUnit } from '../../hooks/useUnit';
-import { ConfirmActionDialog } from './ConfirmActionDialog';
 import { RowGroup } from './RowGroup';
 
 const UNIT_OPTIONS = [

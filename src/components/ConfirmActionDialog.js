@@ -1,7 +1,7 @@
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useEnqueueToast } from '../../hooks/useEnqueueToast';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useEnqueueToast } from '../hooks/useEnqueueToast';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ErrorBanner } from './ErrorBanner';
 
 /** Confirms and runs an async `action`. It stays open with the error if the action fails. */
 export const ConfirmActionDialog = ({

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import {
+  DeletePortfolioDialog,
+  RenamePortfolioDialog,
+} from '../../components/portfolios/PortfolioDialogs';
+import { PortfolioPrompt } from '../../components/portfolios/PortfolioPrompt';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { listMeasureKeys } from '../../domain/compare/measures';
+import { joinParts } from '../../domain/labels';
+import { describeProjectCount, SYNC_STATES } from '../../domain/portfolios';
+import { useComparison } from '../../hooks/useComparison';
+import { AddProjectsDialog } from './AddProjectsDialog';
+import { ComparisonBanner } from './ComparisonBanner';
+import { ComparisonCard } from './ComparisonCard';
+import { ComparisonCharts } from './ComparisonCharts';
+import { OfflineSaveDialog } from './OfflineSaveDialog';
+
+const DIALOGS = {
+  add: AddProjectsDialog,
+  save: OfflineSaveDialog,
+  rename: RenamePortfolioDialog,
+  delete: DeletePortfolioDialog,
+};
+
+/** The Compare screen for one portfolio. */
+export const PortfolioComparison = ({
+  portfolio,
+  periodMonths,
+  onPeriodChange,
+  onTitlePress,
+}) => {
+  const navigation = useNavigation();
+  const comparison = useComparison(portfolio.projectIds, periodMonths);
+  const [isLikeForLike, setIsLikeForLike] = useState(false);
+  const [dialogName, setDialogName] = useState(null);
+  const isEmpty = portfolio.projectIds.length === 0;
+  const measureKeys = listMeasureKeys(isLikeForLike);
+  const OpenDialog = DIALOGS[dialogName];
+
+  const addAction = {
+    label: 'Add project',
+    icon: 'plus',
+    onPress: () => setDialogName('add'),
+  };
+  const menuActions = [
+    {
+      label: 'Save for offline',
+      icon: 'cloud-download-outline',
+      isDisabled: isEmpty,
+      onPress: () => setDialogName('save'),
+    },
+    {
+      label: 'All portfolios',
+      icon: 'folder-multiple-outline',
+      onPress: () => navigation.navigate('Portfolios'),
+    },
+    {
+      label: 'Rename portfolio',
+      icon: 'pencil-outline',
+      onPress: () => setDialogName('rename'),
+    },
+    {
+      label: 'Delete portfolio',
+      icon: 'trash-can-outline',
+      tone: 'loss',
+      onPress: () => setDialogName('delete'),
+    },
+  ].map(action => ({ ...action, isInMenu: true }));
+
+  return (
+    <ScreenLayout
+      title={portfolio.name}
+      subtitle={joinParts([
+        describeProjectCount(portfolio),
+        SYNC_STATES[portfolio.syncState].label,
+      ])}
+      actions={isEmpty ? menuActions : [addAction, ...menuActions]}
+      onTitlePress={onTitlePress}
+      isScrollable
+    >
+      {isEmpty ? (
+        <PortfolioPrompt
+          title="Add projects to compare"
+          message="Search for them here, or add them from a project’s page, a scan or a shortlist."
+          action={addAction}
+        />
+      ) : (
+        <>
+          <ComparisonBanner comparison={comparison} />
+          <ComparisonCard
+            portfolio={portfolio}
+            comparison={comparison}
+            measureKeys={measureKeys}
+            periodMonths={periodMonths}
+            isLikeForLike={isLikeForLike}
+            onPeriodChange={onPeriodChange}
+            onLikeForLikeChange={setIsLikeForLike}
+          />
+          <ComparisonCharts rows={comparison.rows} measureKeys={measureKeys} />
+        </>
+      )}
+      {OpenDialog && (
+        <OpenDialog portfolio={portfolio} onClose={() => setDialogName(null)} />
+      )}
+    </ScreenLayout>
+  );
+};
