@@ -13,10 +13,10 @@ import { FigureValue, ProjectSummary, TagList } from './RowParts';
 // Fixed widths keep the figures of neighbouring cards in line.
 const DEFAULT_FIGURE_WIDTH = 66;
 const FIGURE_WIDTHS = {
-  totalPrice: 86,
+  totalPrice: 96,
   volume: 44,
-  yield: 50,
-  matchedYield: 108,
+  yield: 48,
+  matchedYield: 106,
   adjustedGain: 104,
 };
 

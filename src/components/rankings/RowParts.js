@@ -5,8 +5,8 @@ import { describeProject } from '../../domain/labels';
 import { FIGURES } from '../../domain/rankings/figures';
 import {
   describeMatchingSales,
+  describePriceCaution,
   hasUnitMixFlag,
-  isMostlyNewSales,
   UNIT_MIX_LABEL,
 } from '../../domain/rankings/rowText';
 import { AppText } from '../AppText';
@@ -16,6 +16,7 @@ import { TwoLineCell } from '../TableRows';
 
 /** A row's name and description, with the sales that match a budget or size filter. */
 export const ProjectSummary = ({ row }) => {
+  const caution = describePriceCaution(row);
   const matchingSales = describeMatchingSales(row);
   return (
     <>
@@ -23,9 +24,9 @@ export const ProjectSummary = ({ row }) => {
         title={row.project.name}
         detail={describeProject(row.project)}
       />
-      {isMostlyNewSales(row) && (
+      {caution !== '' && (
         <AppText variant="caption" color={palette.notice}>
-          Mostly new sales
+          {caution}
         </AppText>
       )}
       {matchingSales && (

@@ -15,11 +15,11 @@ import { FigureValue, ProjectSummary, TagList } from './RowParts';
 
 const DEFAULT_FIGURE_WIDTH = 74;
 const FIGURE_WIDTHS = {
-  totalPrice: 100,
-  price: 84,
+  totalPrice: 108,
+  price: 80,
   rent: 72,
-  volume: 56,
-  yield: 64,
+  volume: 54,
+  yield: 68,
   matchedYield: 88,
   capitalGain: 94,
   adjustedGain: 88,

@@ -1,6 +1,6 @@
 import { FIGURES } from './figures';
 
-export const MAX_COLUMN_COUNT = 6;
+const MAX_COLUMN_COUNT = 6;
 const MAX_DEAL_COLUMN_COUNT = 4;
 
 // Each list is in order of importance: the last entries give way to the ranked figure.
@@ -29,11 +29,11 @@ const LIKE_FOR_LIKE_BY_PLAIN_RANK = {
   vsDistrict: 'vsNearby',
 };
 const LIKE_FOR_LIKE_KEYS = [
-  'matchedYield',
   'yield',
-  'adjustedGain',
-  'capitalGain',
+  'matchedYield',
   'vsNearby',
+  'capitalGain',
+  'adjustedGain',
 ];
 
 const findPlainRank = rank =>

@@ -11,6 +11,8 @@ import {
 import { joinParts } from '../labels';
 import { UNIT_MIX_EXPLANATION } from '../measures';
 
+const SHORT_LEASE_YEARS = 60;
+
 export const UNIT_MIX_LABEL = 'Unit mix changed';
 
 export const APPROXIMATE_POSITION_LABEL = 'Approximate position';
@@ -70,9 +72,13 @@ export const hasUnitMixFlag = ({ metrics }) =>
 export const hasApproximateDistance = row =>
   row.distanceKm !== undefined && row.project.isPositionApproximate;
 
-/** Warns a buyer of resale homes that a project's prices are the developer's. */
-export const isMostlyNewSales = ({ metrics }) =>
-  metrics.resaleCount < metrics.pricedSaleCount / 2;
+/** What makes a project's prices unlike those of an ordinary resale, or '' when nothing does. */
+export const describePriceCaution = ({ project, metrics }) =>
+  joinParts([
+    metrics.resaleCount < metrics.pricedSaleCount / 2 && 'Mostly new sales',
+    (project.remainingLeaseYears ?? Infinity) < SHORT_LEASE_YEARS &&
+      'Short lease',
+  ]);
 
 /** The deal's tags, then the row's cautions, in the same shape. */
 export const listRowTags = row =>

@@ -2,8 +2,8 @@ import { buildDeal, buildRankedRow } from '../../testing/rankingFixtures';
 import {
   describeDeal,
   describeMatchingSales,
+  describePriceCaution,
   describeRowCount,
-  isMostlyNewSales,
   listRowTags,
 } from './rowText';
 
@@ -58,14 +58,12 @@ test.each([
 });
 
 test.each([
-  [4, 10, true],
-  [5, 10, false],
-  [0, 0, false],
-])(
-  '%i resales among %i sales give isMostlyNewSales %s',
-  (resaleCount, pricedSaleCount, expected) => {
-    expect(
-      isMostlyNewSales({ metrics: { resaleCount, pricedSaleCount } }),
-    ).toBe(expected);
-  },
-);
+  ['Mostly new sales', { metrics: { resaleCount: 4, pricedSaleCount: 10 } }],
+  ['', { metrics: { resaleCount: 5, pricedSaleCount: 10 } }],
+  ['', { metrics: { resaleCount: 0, pricedSaleCount: 0 } }],
+  ['Short lease', { project: { remainingLeaseYears: 59 } }],
+  ['', { project: { remainingLeaseYears: 60 } }],
+  ['', { project: { remainingLeaseYears: null } }],
+])('the price caution is "%s" for %j', (expected, fields) => {
+  expect(describePriceCaution(buildRankedRow(fields))).toBe(expected);
+});

@@ -15,7 +15,7 @@ const PLACE_KINDS = {
   postalSector: { label: 'Postal sector', icon: 'mailbox-outline' },
   postalCode: { label: 'Postal code', icon: 'mailbox-outline' },
   project: { label: 'Project', icon: 'office-building-outline' },
-  device: { label: 'This device', icon: 'crosshairs-gps' },
+  device: { label: 'This device', icon: 'map-marker-outline' },
 };
 
 export const getPlaceIcon = place => PLACE_KINDS[place.kind].icon;

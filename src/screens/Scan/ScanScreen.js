@@ -19,6 +19,8 @@ import { ScanControls } from './ScanControls';
 import { ScanIntro } from './ScanIntro';
 
 const DEFAULT_RADIUS_KM = 1;
+// The nearest projects are often too small to have any figures.
+const DEFAULT_RANK = 'volume';
 
 const NoProjects = ({
   radiusKm,
@@ -58,7 +60,7 @@ export const ScanScreen = () => {
   const recentPlaces = useRecentPlaces();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const [periodMonths, setPeriodMonths] = useState(PERIOD_MONTHS_OPTIONS[0]);
-  const [sort, setSort] = useState(buildDefaultSort('distance'));
+  const [sort, setSort] = useState(buildDefaultSort(DEFAULT_RANK));
   const [criteria, setCriteria] = useState({});
   const arrivalCount = useRouteParam('isNearMe', locateDevice);
 
