@@ -19,6 +19,8 @@ SearchText = Annotated[str, Query(alias="q", min_length=2, max_length=100)]
 MAX_RESULT_COUNT = 20
 # One edit of a shorter text matches nearly everything.
 MIN_TYPO_LENGTH = 5
+# The patterns grow with the square of the length, and normalization can lengthen a text 18-fold.
+MAX_TYPO_LENGTH = 60
 SYMBOL_WORDS = {"@": "at", "&": "and"}
 
 
@@ -94,7 +96,7 @@ def build_text_parameters(text: str) -> dict[str, object] | None:
         return None
     key = "".join(words)
     middle = len(key) // 2
-    allows_typo = len(key) >= MIN_TYPO_LENGTH
+    allows_typo = MIN_TYPO_LENGTH <= len(key) <= MAX_TYPO_LENGTH
     return {
         "key": key,
         "key_pattern": f"%{key}%",

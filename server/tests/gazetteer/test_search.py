@@ -3,6 +3,7 @@ import itertools
 import pytest
 
 from storeyline.dataset.models import PostalCode
+from storeyline.gazetteer.matching import build_text_parameters
 from tests.factories import add_records, create_project, create_sales, publish_dataset
 
 
@@ -65,6 +66,10 @@ def test_two_typos_do_not_match(session, search_names):
     create_project(session, name="Stirling Residences")
 
     assert search_names("sterlong") == []
+
+
+def test_text_that_normalization_lengthens_gets_no_typo_patterns():
+    assert build_text_parameters("\ufdfa" * 100)["typo_patterns"] == []
 
 
 def test_street_matches(session, search_names):
