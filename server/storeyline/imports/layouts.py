@@ -49,8 +49,8 @@ JSON_ENTRY_HEADERS = frozenset({"project", "street", "x", "y", "marketSegment"})
 _JSON_COLUMNS = (
     _define_column("name", values.parse_name, "project"),
     _define_column("street", values.parse_name, "street"),
-    _define_column("x", _parse_svy21_coordinate, "x"),
-    _define_column("y", _parse_svy21_coordinate, "y"),
+    _define_column("x", _parse_svy21_coordinate, "x", is_required=False),
+    _define_column("y", _parse_svy21_coordinate, "y", is_required=False),
     _define_column("district", values.parse_district, "district"),
 )
 
@@ -63,7 +63,7 @@ SALES_JSON = Layout(
         _define_column("month", dates.parse_compact_month, "contractDate"),
         _define_column("area_sqm", numbers.build_decimal_parser(1, numbers.MAX_AREA), "area"),
         _define_column("price", values.parse_price, "price"),
-        _define_column("nett_price", _parse_optional_price, "nettPrice"),
+        _define_column("nett_price", _parse_optional_price, "nettPrice", is_required=False),
         _define_column("floor_range", values.parse_floor_range, "floorRange"),
         _define_column("sale_type", values.parse_sale_type_code, "typeOfSale"),
         _define_column("unit_count", values.parse_unit_count, "noOfUnits"),
@@ -81,7 +81,7 @@ RENTALS_JSON = Layout(
         _define_column("month", dates.parse_compact_month, "leaseDate"),
         _define_column("area_band", values.parse_area_band, "areaSqft"),
         _define_column("monthly_rent", values.parse_rent, "rent"),
-        _define_column("bedrooms", _parse_optional_bedrooms, "noOfBedRoom"),
+        _define_column("bedrooms", _parse_optional_bedrooms, "noOfBedRoom", is_required=False),
         _define_column("property_type", values.parse_rental_property_type, "propertyType"),
     ),
 )

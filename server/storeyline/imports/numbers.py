@@ -11,6 +11,7 @@ MIN_AREA = 1
 _CURRENCY = re.compile(r"^(?:SGD|S?\$) ?| ?(?:SGD|S?\$)$", re.IGNORECASE)
 _SPACED_GROUP = re.compile(r"(?<=\d)[ '\u2019](?=\d{3}(?!\d))")
 _UNGROUPED = re.compile(r"[+-]?\d{1,20}(?:[.,]\d{0,20})?", re.ASCII)
+_EXPONENT = re.compile(r"\d(?:[.,](\d{1,20}))?[eE]\+?(\d{1,2})", re.ASCII)
 _COMMA_GROUPED = re.compile(r"[+-]?[1-9]\d{0,2}(?:,\d{3}){1,5}(?:\.\d{1,20})?", re.ASCII)
 _POINT_GROUPED = re.compile(r"[+-]?[1-9]\d{0,2}(?:\.\d{3}){1,5}(?:,\d{1,20})?", re.ASCII)
 _AMBIGUOUS_POINT = re.compile(r"[1-9]\d{0,2}\.\d{3}")
@@ -19,7 +20,11 @@ _DECIMAL_SEPARATOR = re.compile(r"([.,])(?:\d{1,2}|\d{4,})$")
 
 def parse_decimal(text: str) -> float:
     """Parse a number that has no thousands separator, with a decimal point or comma."""
-    if not _UNGROUPED.fullmatch(text):
+    if match := _EXPONENT.fullmatch(text):
+        # Excel saves 1327000 in a narrow column as 1.33E+06.
+        if len(match[1] or "") < int(match[2]):
+            raise InvalidValueError("rounded by exponent notation; save the number in full")
+    elif not _UNGROUPED.fullmatch(text):
         raise InvalidValueError("expected a number")
     return float(text.replace(",", "."))
 

@@ -37,7 +37,10 @@ def flatten_entries(layout: Layout, text: str) -> TextTable:
     cells = {}
     for column in layout.columns:
         key = column.headers[0]
-        if key in JSON_ENTRY_HEADERS:
+        holders = entries if key in JSON_ENTRY_HEADERS else rows
+        if column.is_required and rows and not any(key in holder for holder in holders):
+            raise UnreadableFileError(f"no entry or row has the key '{key}'")
+        if holders is entries:
             entry_cells = _collect_cells(entries, key)
             cells[column.field] = [entry_cells[index] for index in entry_indexes]
         else:

@@ -19,6 +19,9 @@ OLD_SNAPSHOT = build_sales_json(build_monthly_sales(1, 3))
 NEW_SNAPSHOT = build_sales_json(build_monthly_sales(1, 5))
 WORKER_ARGUMENTS = ("celery", "--app", "storeyline.worker", "worker", "--pool", "solo")
 
+# Kombu's SQLAlchemy transport still declares this loader.
+pytestmark = pytest.mark.filterwarnings("ignore:The ``noload`` loader strategy is deprecated")
+
 
 @pytest.fixture
 def isolated_settings(isolated_database_url, upload_overrides):

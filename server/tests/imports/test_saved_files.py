@@ -2,7 +2,8 @@
 
 import io
 import zipfile
-from datetime import datetime
+from datetime import date
+from time import strptime
 
 import pytest
 
@@ -23,7 +24,7 @@ def convert_to_excel_cells(row):
     cells = dict(zip(HEADER, row, strict=True))
     for header in ("Transacted Price ($)", "Area (SQM)", "Postal District"):
         cells[header] = float(cells[header].replace(",", ""))
-    cells["Sale Date"] = datetime.strptime(cells["Sale Date"], "%b-%y")
+    cells["Sale Date"] = date(*strptime(cells["Sale Date"], "%b-%y")[:3])
     return list(cells.values())
 
 

@@ -152,6 +152,7 @@ def test_the_old_rentals_layout_is_read(importer):
         ('{"Status": "Error", "Message": "Invalid token"}', "Status 'Error'.*Invalid token"),
         (build_sales_json([SaleRow()])[:-30], "truncated JSON"),
         ('{"Status": "Success", "Result": []}', "no entry"),
+        (build_sales_json([SaleRow()]).replace("floorRange", "floor"), "the key 'floorRange'"),
         ("", "empty"),
         ("name,age\nAnn,3\n", "no header of a supported format"),
         (VALID_CSV.replace("Sale Date", "When"), "has no column 'Sale Date'"),
@@ -160,7 +161,7 @@ def test_the_old_rentals_layout_is_read(importer):
         (b"PK\x03\x04 truncated", "not a readable .xlsx"),
         (b"\xd0\xcf\x11\xe0", "save it as .xlsx"),
     ],
-    ids=range(11),
+    ids=lambda value: value[:20],
 )
 def test_an_unreadable_file_is_named_with_the_cause(importer, content, expected_cause):
     with pytest.raises(ImportFailedError, match=f"^file-1: .*{expected_cause}"):

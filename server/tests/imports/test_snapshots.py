@@ -153,7 +153,7 @@ def test_an_old_snapshot_does_not_restore_a_sale_to_a_partial_month(importer):
 def test_removing_over_five_percent_is_refused(importer):
     importer.import_file(build_sales_json(SALES))
 
-    with pytest.raises(ImportFailedError, match="would remove 2 of the 25 .* --allow-removals"):
+    with pytest.raises(ImportFailedError, match=r"would remove 2 of the 25 .* --allow-removals"):
         importer.import_file(build_sales_json(SALES[:10] + SALES[12:]))
 
     assert importer.count_prices() == count_prices(SALES)

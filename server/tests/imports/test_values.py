@@ -13,7 +13,15 @@ def parse_first(build_parser, *column_values):
 
 @pytest.mark.parametrize(
     "text",
-    ["1327000", "$1,327,000", "S$ 1,327,000.00", "1 327 000", "1.327.000,00", "1'327'000"],
+    [
+        "1327000",
+        "$1,327,000",
+        "S$ 1,327,000.00",
+        "1 327 000",
+        "1.327.000,00",
+        "1'327'000",
+        "1.327000E+06",
+    ],
 )
 def test_a_price_is_read_in_any_locale(text):
     assert values.parse_price(text) == 1_327_000
