@@ -34,6 +34,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
+    { name: 'benchmark', testMatch: '*.benchmark.js', timeout: 600_000 },
     createSceneProject('accessibility', 'landscape'),
     createSceneProject('accessibility', 'phone'),
     ...Object.keys(WINDOW_SIZES).map(windowName =>

@@ -38,7 +38,9 @@ test('acceptance check 8: offline, a viewed project is saved and an unviewed one
 
   await selectTab(page, 'Summary');
   await page.getByTestId('similar-project').first().click();
-  await expect(page.getByText('Needs connection')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Needs connection' }),
+  ).toBeVisible();
 });
 
 test('the page shows the median price that the API computed', async ({

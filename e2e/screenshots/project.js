@@ -104,6 +104,8 @@ export const scenes = {
     await device.waitUntilIdle();
     await device.setConditions({ isConnected: false });
     await page.getByTestId('best-seller').first().click();
-    await expect(page.getByText('Needs connection')).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'Needs connection' }),
+    ).toBeVisible();
   },
 };

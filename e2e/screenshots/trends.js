@@ -47,6 +47,8 @@ export const scenes = {
     await device.waitUntilIdle();
     await device.setConditions({ isConnected: false });
     await selectTab(page, 'Trends');
-    await expect(page.getByText('Needs connection')).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'Needs connection' }),
+    ).toBeVisible();
   },
 };
