@@ -8,11 +8,16 @@ const DISK_FULL_MESSAGE =
 
 const MESSAGES_BY_CODE = {
   diskFull: DISK_FULL_MESSAGE,
+  fileMissing:
+    'That PDF is no longer on this device, so it was removed from Reports. Create it again from its page.',
   invalid_code:
     'That code is wrong or has expired. Check it, or send a new one.',
   mail_unavailable: "We couldn't send the email. Try again in a few minutes.",
+  noViewer:
+    'No app on this device can open PDFs. Install a PDF viewer, or share the report.',
   recordLimit: `You can keep up to ${MAX_RECORDS_PER_COLLECTION}. Delete one to make room.`,
   recordMissing: 'This was deleted on another device.',
+  timeout: 'That took too long. Try again.',
   unauthorized: "You've been signed out. Sign in and try again.",
 };
 

@@ -9,6 +9,7 @@ import {
 const MAX_EMAIL_LENGTH = 254;
 const MAX_DETAIL_LENGTH = 80;
 const MAX_IDENTIFIER_LENGTH = 24;
+const MAX_NOTE_LENGTH = 500;
 
 // The server counts code points, while yup's `max` counts UTF-16 units.
 const buildTextSchema = maxLength =>
@@ -48,6 +49,11 @@ export const preparedBySchema = object({
       excludeEmptyString: true,
     })
     .default(''),
+});
+
+export const reportFormSchema = object({
+  clientName: buildTextSchema(MAX_DETAIL_LENGTH).default(''),
+  note: buildTextSchema(MAX_NOTE_LENGTH).default(''),
 });
 
 export const signInFormSchema = object({
