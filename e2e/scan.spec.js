@@ -117,9 +117,10 @@ test('Like for like ranks a yield scan by the yield of matching sizes', async ({
   expect(yields).toEqual(sortDescending(yields));
 });
 
-test('a row explains why its figures are n/a', async ({ page }) => {
+test('a row explains why its figures are n/a', async ({ page, device }) => {
   await scanAround(page, 'Marblewood Court');
   await rankBy(page, 'Distance');
+  await device.waitUntilIdle();
   await pressButton(page, 'Explain the figures of Marblewood Court');
 
   await expect(page.getByRole('dialog')).toContainText(

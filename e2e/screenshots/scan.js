@@ -69,11 +69,12 @@ export const scenes = {
     await pressButton(page, /^Rank by/);
   },
 
-  'row-figures': async ({ page }) => {
+  'row-figures': async ({ page, device }) => {
     await scanAround(page, STATION);
     await pressButton(page, 'Rank by: Volume, highest first');
     await page.getByRole('radio', { name: 'Lowest first' }).click();
     await pressButton(page, 'Close');
+    await device.waitUntilIdle();
     await getRankedRows(page)
       .filter({ hasText: 'n/a' })
       .getByRole('button', { name: /^Explain/ })

@@ -9,6 +9,7 @@ import { useUnit } from '../../hooks/useUnit';
 import { ActionButton } from '../ActionButton';
 import { Dialog } from '../Dialog';
 import { CriteriaFields } from './CriteriaFields';
+import { SubmitError } from './SubmitError';
 
 /** Edits `criteria`; `onApply` is called only with valid ones. */
 export const FilterDialog = ({
@@ -35,6 +36,7 @@ export const FilterDialog = ({
       onClose={onClose}
       actions={
         <>
+          <SubmitError form={form} />
           <ActionButton
             label="Clear all"
             variant="neutral"

@@ -51,10 +51,13 @@ export const getCounterpartRank = (rank, isLikeForLike) =>
 export const hasDeals = ranking => Boolean(ranking.items[0]?.deal);
 
 const listDefaultKeys = (ranking, preset) => {
-  if (ranking.items[0]?.distanceKm !== undefined) {
+  const [row] = ranking.items;
+  if (row?.distanceKm !== undefined) {
     return SCAN_KEYS;
   }
-  return preset === 'undervalued' ? UNDERVALUED_KEYS : SHORTLIST_KEYS;
+  const keys = preset === 'undervalued' ? UNDERVALUED_KEYS : SHORTLIST_KEYS;
+  // The prices of the matching sales replace the median of all sizes.
+  return row?.matchingSales ? keys.filter(key => key !== 'totalPrice') : keys;
 };
 
 const takeDistinctKeys = (keys, maxCount) =>

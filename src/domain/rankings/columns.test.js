@@ -54,6 +54,11 @@ test('like-for-like figures stand beside their plain counterparts', () => {
   ]);
 });
 
+test('matching sales replace the median total price', () => {
+  const row = buildRankedRow({ matchingSales: { saleCount: 1 } });
+  expect(listKeys(row, 'volume')).not.toContain('totalPrice');
+});
+
 test('rows of the previous request get no deal columns', () => {
   expect(
     listKeys(SHORTLIST_ROW, 'volume', { preset: 'cheapDeals' }),

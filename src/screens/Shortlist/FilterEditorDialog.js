@@ -2,8 +2,8 @@ import { useFormik } from 'formik';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Dialog } from '../../components/Dialog';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { CriteriaFields } from '../../components/rankings/CriteriaFields';
+import { SubmitError } from '../../components/rankings/SubmitError';
 import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
 import {
@@ -93,6 +93,7 @@ export const FilterEditorDialog = ({ filter, settings, onSaved, onClose }) => {
       onClose={onClose}
       actions={
         <>
+          <SubmitError form={form} errorMessage={errorMessage} />
           <ActionButton label="Cancel" variant="neutral" onPress={onClose} />
           <ActionButton
             label="Save"
@@ -102,7 +103,6 @@ export const FilterEditorDialog = ({ filter, settings, onSaved, onClose }) => {
         </>
       }
     >
-      <ErrorBanner message={errorMessage} />
       <TextField
         label="Name"
         placeholder="Family home in the east"
