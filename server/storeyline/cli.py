@@ -1,11 +1,13 @@
 """The `storeyline` command."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated, NoReturn
 
 import psycopg
 import typer
-from pydantic import ValidationError
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from rich.console import Console
 from rich.progress import BarColumn, Progress, TaskProgressColumn, TextColumn, TimeElapsedColumn
 from sqlalchemy.exc import ArgumentError, OperationalError, ProgrammingError
@@ -15,8 +17,8 @@ from storeyline.database import create_database_engine
 from storeyline.imports.errors import ImportFailedError
 from storeyline.imports.files import list_input_files
 from storeyline.imports.report import print_summary
-from storeyline.imports.schemas import ImportOptions, ImportSummary
-from storeyline.imports.service import run_import
+from storeyline.imports.schemas import ImportOptions
+from storeyline.imports.service import ProgressListener, rebuild_dataset, run_import
 from storeyline.settings import DatabaseSettings
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -51,33 +53,46 @@ def import_files(
     options = ImportOptions(
         dry_run=dry_run, skip_invalid=skip_invalid, allow_removals=allow_removals, sample=sample
     )
-    try:
-        database_url = DatabaseSettings().database_url
-    except ValidationError:
-        _exit_with_error("set DATABASE_URL, such as postgresql://localhost/storeyline")
-    try:
-        summary = _import_with_progress(database_url, paths, options)
-    except ImportFailedError as error:
-        _exit_with_error(str(error))
-    except ArgumentError:
-        _exit_with_error("DATABASE_URL is not a PostgreSQL URL")
-    except (OperationalError, psycopg.OperationalError) as error:
-        _exit_with_error(f"database error: {getattr(error, 'orig', error)}")
-    except ProgrammingError as error:
-        if not isinstance(
-            error.orig, psycopg.errors.UndefinedTable | psycopg.errors.UndefinedColumn
-        ):
-            raise
-        _exit_with_error("the database schema is out of date; run `alembic upgrade head`")
+    with _open_transaction() as session, _show_progress() as report_progress:
+        files = list_input_files(paths)
+        summary = run_import(session, files=files, options=options, report_progress=report_progress)
     print_summary(_create_console(), summary, lists_all_names=all_names)
 
 
-def _import_with_progress(
-    database_url: str, paths: list[Path], options: ImportOptions
-) -> ImportSummary:
-    files = list_input_files(paths)
+@app.command("rebuild")
+def rebuild_measures() -> None:
+    """Recompute measures, trends and estimates from the stored records, as after an upgrade."""
+    with _open_transaction() as session:
+        rebuild_dataset(session)
+    _create_console().print("Saved.", style="bold green")
+
+
+@contextmanager
+def _open_transaction() -> Iterator[Session]:
+    """Yield a session that commits on success. An expected failure exits with its cause."""
+    try:
+        engine = create_database_engine(DatabaseSettings().database_url)
+    except (ValueError, ArgumentError):
+        _exit_with_error("set DATABASE_URL to a URL such as postgresql://localhost/storeyline")
+    try:
+        with Session(engine) as session, session.begin():
+            yield session
+    except ImportFailedError as error:
+        _exit_with_error(str(error))
+    except (OperationalError, psycopg.OperationalError) as error:
+        _exit_with_error(f"database error: {getattr(error, 'orig', error)}")
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise
+        _exit_with_error("the database schema is out of date; run `alembic upgrade head`")
+    finally:
+        engine.dispose()
+
+
+@contextmanager
+def _show_progress() -> Iterator[ProgressListener]:
     console = _create_console(is_stderr=True)
-    progress = Progress(
+    with Progress(
         BarColumn(),
         TaskProgressColumn(),
         TimeElapsedColumn(),
@@ -85,21 +100,9 @@ def _import_with_progress(
         console=console,
         transient=True,
         disable=not console.is_terminal,
-    )
-    engine = create_database_engine(database_url)
-    try:
-        with progress, Session(engine) as session, session.begin():
-            task = progress.add_task("Connecting", total=1)
-            return run_import(
-                session,
-                files=files,
-                options=options,
-                report_progress=lambda step, fraction: progress.update(
-                    task, description=step, completed=fraction
-                ),
-            )
-    finally:
-        engine.dispose()
+    ) as progress:
+        task = progress.add_task("Starting", total=1)
+        yield lambda step, fraction: progress.update(task, description=step, completed=fraction)
 
 
 def _create_console(*, is_stderr: bool = False) -> Console:

@@ -20,12 +20,15 @@ def load_aliases(context: ImportContext, table: Table, summary: FileSummary) -> 
     registry = context.registry
     for alias_name, stated_name in table.list_rows("alias", "name"):
         name = registry.resolve_alias(stated_name)
+        if normalize_name(name) == normalize_name(alias_name):
+            # The row corrects a spelling or reverses an earlier alias.
+            name = stated_name
         previous_name = registry.resolve_alias(alias_name)
-        if normalize_name(previous_name) == normalize_name(name):
+        if previous_name == name:
             summary.already_stored_count += 1
             continue
         # An alias that points elsewhere is redirected; the project it pointed to is left alone.
-        is_redirected = previous_name != alias_name
+        is_redirected = normalize_name(previous_name) != normalize_name(alias_name)
         source = None if is_redirected else registry.find_project(alias_name)
         target = registry.find_project(name)
         if source and target and source is not target:

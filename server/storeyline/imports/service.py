@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from storeyline.dataset.models import Dataset
 from storeyline.imports import dataset_state, layouts, reference_tables, rentals, sales
 from storeyline.imports.aliases import load_aliases
 from storeyline.imports.context import ImportContext
@@ -65,6 +66,20 @@ def run_import(
             savepoint.rollback()
     report_progress("Finishing", 1)
     return summary
+
+
+def rebuild_dataset(session: Session) -> None:
+    """Recompute the projects and the derived tables from the stored records."""
+    acquire_import_lock(session)
+    is_sample = session.scalar(select(Dataset.is_sample))
+    if is_sample is None:
+        raise ImportFailedError("no data has been imported")
+    with _defer_garbage_collection():
+        refresh_projects(session, ProjectRegistry(session))
+        description = dataset_state.describe_dataset(
+            session, is_sample=is_sample, sources=[], has_listings_file=False
+        )
+        dataset_state.publish_dataset(session, description)
 
 
 @contextmanager

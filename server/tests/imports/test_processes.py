@@ -114,6 +114,17 @@ def test_the_command_names_a_missing_database_url():
     assert "set DATABASE_URL" in result.stderr
 
 
+def test_the_rebuild_command_recomputes_the_measures(
+    invoke_import, isolated_database_url, isolated_client, isolated_connection
+):
+    invoke_import(OLD_SNAPSHOT)
+    isolated_connection.execute(text("DELETE FROM transactions WHERE month = '2024-01-01'"))
+
+    CliRunner().invoke(cli_app, ["rebuild"], env={"DATABASE_URL": isolated_database_url})
+
+    assert isolated_client.get("/projects/example-court/metrics").json()["volume"] == 2
+
+
 def test_the_sample_option_labels_the_dataset(invoke_import, isolated_client):
     invoke_import(OLD_SNAPSHOT, "--sample")
 

@@ -119,6 +119,24 @@ def test_an_alias_renames_a_project_and_keeps_its_id(importer):
     assert list_names(importer) == [("example-court", "New Court")]
 
 
+def test_an_opposite_alias_restores_the_former_name(importer):
+    importer.import_files(RENAMING_ALIAS, build_sales_json([SaleRow()]))
+
+    importer.import_file(join_lines(ALIASES_HEADER, "NEW COURT,EXAMPLE COURT"))
+
+    assert list_names(importer) == [("new-court", "Example Court")]
+
+
+@pytest.mark.parametrize("published_name", ["VERD\ufffd COURT", "VERDECOURT"])
+def test_an_alias_corrects_a_spelling_in_every_later_snapshot(importer, published_name):
+    snapshot = build_sales_json([SaleRow(project=published_name)])
+    importer.import_file(snapshot)
+
+    importer.import_files(join_lines(ALIASES_HEADER, f"{published_name},VERDE COURT"), snapshot)
+
+    assert [name for _, name in list_names(importer)] == ["Verde Court"]
+
+
 def test_an_alias_applies_to_later_files(importer):
     importer.import_file(RENAMING_ALIAS)
 
