@@ -1,4 +1,4 @@
-import { buildRequestUrl } from './requestUrl';
+import { buildRequestUrl, parseRequestParams } from './requestUrl';
 
 test.each([
   ['sorts parameters', { rank: 'yield', lat: 1.3 }, '/scan?lat=1.3&rank=yield'],
@@ -8,4 +8,12 @@ test.each([
   ['escapes text', { q: 'a&b=%' }, '/scan?q=a%26b%3D%25'],
 ])('buildRequestUrl %s', (_, params, expectedUrl) => {
   expect(buildRequestUrl({ path: '/scan', params })).toBe(expectedUrl);
+});
+
+test('parseRequestParams restores escaped text', () => {
+  const params = { period: '24', q: 'a,b&c=?%' };
+
+  expect(
+    parseRequestParams(buildRequestUrl({ path: '/scan', params })),
+  ).toEqual(params);
 });

@@ -38,7 +38,7 @@ export const buildMeasureChart = (measureKey, rows, unit) => {
   };
 };
 
-/** A line chart series for each project that has a quarterly median. */
+/** A line chart series for each project that has a quarterly median, longest history first. */
 export const buildPriceSeries = (rows, unit) =>
   rows
     .filter(isRowReady)
@@ -49,7 +49,8 @@ export const buildPriceSeries = (rows, unit) =>
       isDashed,
       points: buildQuarterlyPoints(quarterlyPsf, 'medianPsf', unit),
     }))
-    .filter(series => series.points.length > 0);
+    .filter(series => series.points.length > 0)
+    .sort((a, b) => b.points.length - a.points.length);
 
 /** The series to draw: the first few, except where `visibilityByKey` holds the user's choice. */
 export const selectVisibleSeries = (allSeries, visibilityByKey) =>

@@ -1,4 +1,4 @@
-import { getMeasureValue } from '../measures';
+import { getMeasureTitle, getMeasureValue, MEASURES } from '../measures';
 import { isRowReady } from './rows';
 
 const PLAIN_KEYS = ['price', 'rent', 'volume', 'yield', 'capitalGain'];
@@ -10,6 +10,11 @@ export const ALL_MEASURE_KEYS = [...PLAIN_KEYS, ...LIKE_FOR_LIKE_KEYS];
 /** The MEASURES keys of the columns and of the bar charts. */
 export const listMeasureKeys = isLikeForLike =>
   isLikeForLike ? ALL_MEASURE_KEYS : PLAIN_KEYS;
+
+export const getColumnTitle = (measureKey, unit) =>
+  measureKey === 'capitalGain'
+    ? MEASURES.capitalGain.label
+    : getMeasureTitle(measureKey, unit);
 
 /** Null when the measure is "n/a" or the row has no figures. */
 export const getRowValue = (measureKey, row) =>

@@ -92,7 +92,7 @@ export const ComparisonCharts = ({ rows, measureKeys }) => {
 const styles = StyleSheet.create({
   charts: { gap: spacing.md },
   wideCharts: { flexGrow: 1, flexDirection: 'row' },
-  historyColumn: { width: '46%' },
+  historyColumn: { width: '42%' },
   measureColumn: { flex: 1 },
   grid: {
     flexGrow: 1,

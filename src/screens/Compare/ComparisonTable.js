@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { TableHeaderRow, TableRow } from '../../components/TableRows';
 import { MIN_TOUCH_SIZE, palette, spacing } from '../../constants/tokens';
-import { ALL_MEASURE_KEYS, getRowValue } from '../../domain/compare/measures';
+import {
+  ALL_MEASURE_KEYS,
+  getColumnTitle,
+  getRowValue,
+} from '../../domain/compare/measures';
 import { isRowReady } from '../../domain/compare/rows';
-import { getMeasureTitle } from '../../domain/measures';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useSortedRows } from '../../hooks/useSortedRows';
@@ -34,7 +37,7 @@ const buildColumns = (measureKeys, unit) => [
   },
   ...measureKeys.map(key => ({
     key,
-    title: getMeasureTitle(key, unit),
+    title: getColumnTitle(key, unit),
     align: 'right',
     isSortable: true,
     renderCell: row => <RowFigure measureKey={key} row={row} unit={unit} />,

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 22,
   },
-  name: { width: '44%', maxWidth: 190 },
+  name: { width: '46%', maxWidth: 190 },
   track: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   axis: {
     position: 'absolute',

@@ -3,12 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { palette, spacing } from '../../constants/tokens';
-import { getMeasureTitle } from '../../domain/measures';
+import { getColumnTitle } from '../../domain/compare/measures';
 import { useLayout } from '../../hooks/useLayout';
 import { useUnit } from '../../hooks/useUnit';
 import { ExplainButton, RemoveButton, RowFigure, RowTitle } from './RowParts';
 
-const MIN_FIGURE_WIDTH = 56;
+// Fixed widths keep the figures of neighbouring rows in line.
+const FIGURE_WIDTHS = {
+  price: 62,
+  rent: 58,
+  volume: 40,
+  yield: 48,
+  capitalGain: 82,
+  matchedYield: 108,
+  adjustedGain: 108,
+  vsNearby: 82,
+};
 
 /** A row of the comparison for a narrow window: the name over the labelled figures. */
 export const StackedRow = ({
@@ -38,12 +48,9 @@ export const StackedRow = ({
             <View
               key={key}
               accessible
-              style={[
-                styles.figure,
-                { minWidth: MIN_FIGURE_WIDTH * fontScale },
-              ]}
+              style={[styles.figure, { width: FIGURE_WIDTHS[key] * fontScale }]}
             >
-              <AppText variant="caption">{getMeasureTitle(key, unit)}</AppText>
+              <AppText variant="caption">{getColumnTitle(key, unit)}</AppText>
               <View style={styles.value}>
                 <RowFigure measureKey={key} row={row} unit={unit} />
               </View>
