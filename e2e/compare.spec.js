@@ -96,6 +96,17 @@ test('the like-for-like measures appear only on request', async ({ page }) => {
   await expect(getFigures(page, 'matchedYield')).toHaveText(/\d%$/);
 });
 
+test('a portfolio of one offers a similar project to add', async ({ page }) => {
+  await createPortfolio(page, 'Family', [FIRST_NAME]);
+
+  await page
+    .getByRole('button', { name: /^Add (?!project$)/ })
+    .first()
+    .click();
+
+  await expect(getComparisonRows(page)).toHaveCount(2);
+});
+
 test('a row explains why a figure is n/a', async ({ page }) => {
   await createPortfolio(page, 'Family', ['Marblewood Court']);
 

@@ -76,6 +76,23 @@ export const scenes = {
     await expect(context.page.getByText('Something went wrong')).toBeVisible();
   },
 
+  loading: async ({ page, api, device }) => {
+    const [name] = await listActiveProjectNames(api, 1);
+    await createPortfolio(page, 'Family');
+    await pressButton(page, 'Add project');
+    const candidate = await findCandidate(page, name);
+    await device.setConditions({ apiFault: 'delay' });
+    await candidate.click();
+    await pressButton(page, 'Done');
+  },
+
+  'save-without-connection': async context => {
+    await showPortfolio(context, 2);
+    await context.device.setConditions({ isConnected: false });
+    await pressMenuItem(context.page, 'Save for offline');
+    await expect(context.page.getByText('Needs connection')).toBeVisible();
+  },
+
   'saved-for-offline': async context => {
     await showPortfolio(context, 2);
     await pressMenuItem(context.page, 'Save for offline');

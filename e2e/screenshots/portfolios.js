@@ -13,7 +13,7 @@ export const scenes = {
   list: async ({ page, api }) => {
     const names = await listActiveProjectNames(api, 5);
     await createPortfolio(page, 'Family', names.slice(0, 4));
-    await createPortfolio(page, 'Rental ideas for the Tans, east or north', [
+    await createPortfolio(page, 'Rental ideas near a station, under $1.5m', [
       names[4],
     ]);
     await createPortfolio(page, 'Someday');

@@ -1,4 +1,5 @@
 import { greatest } from 'd3-array';
+import { parseISO } from 'date-fns';
 import { useEffect, useState } from 'react';
 
 import { CreatePortfolioDialog } from '../../components/portfolios/PortfolioDialogs';
@@ -16,7 +17,7 @@ const useSelectedPortfolio = () => {
   const [selectedId, setSelectedId] = useState(null);
   const portfolio =
     portfolios.find(({ id }) => id === selectedId) ??
-    greatest(portfolios, ({ updatedAt }) => Date.parse(updatedAt));
+    greatest(portfolios, ({ updatedAt }) => parseISO(updatedAt));
   const shownId = portfolio?.id;
 
   useEffect(() => setSelectedId(shownId), [shownId]);

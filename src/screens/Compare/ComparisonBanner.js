@@ -14,7 +14,7 @@ export const ComparisonBanner = ({ comparison }) => {
           icon="wifi-off"
           tone="info"
           title={unsavedRowsText}
-          message="Next time, choose Save for offline before you go."
+          message="The missing figures load as soon as you are back online."
           action={retryAction}
         />
       )}

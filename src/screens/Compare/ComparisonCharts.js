@@ -15,6 +15,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useUnit } from '../../hooks/useUnit';
 import { MeasureBars } from './MeasureBars';
 import { PriceHistoryCard } from './PriceHistoryCard';
+import { SimilarProjectsCard } from './SimilarProjectsCard';
 
 const MIN_CHART_WIDTH = 280;
 
@@ -71,7 +72,7 @@ const ChartSkeleton = () => (
 );
 
 /** Prices over time, and bars for each measure: all at once, or one at a time for many projects. */
-export const ComparisonCharts = ({ rows, measureKeys }) => {
+export const ComparisonCharts = ({ portfolio, rows, measureKeys }) => {
   const { isWide } = useLayout();
   const readyCount = rows.filter(isRowReady).length;
   if (readyCount === 0) {
@@ -82,7 +83,8 @@ export const ComparisonCharts = ({ rows, measureKeys }) => {
   return (
     <View style={[styles.charts, isWide && styles.wideCharts]}>
       <PriceHistoryCard rows={rows} style={isWide && styles.historyColumn} />
-      <View style={isWide && styles.measureColumn}>
+      <View style={[styles.charts, isWide && styles.measureColumn]}>
+        {rows.length === 1 && <SimilarProjectsCard portfolio={portfolio} />}
         <MeasureCharts rows={rows} measureKeys={measureKeys} />
       </View>
     </View>

@@ -8,9 +8,11 @@ import {
 import { PortfolioPrompt } from '../../components/portfolios/PortfolioPrompt';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { listMeasureKeys } from '../../domain/compare/measures';
+import { isRowReady } from '../../domain/compare/rows';
 import { joinParts } from '../../domain/labels';
 import { describeProjectCount, SYNC_STATES } from '../../domain/portfolios';
 import { useComparison } from '../../hooks/useComparison';
+import { useReportDialog } from '../../hooks/useReportDialog';
 import { AddProjectsDialog } from './AddProjectsDialog';
 import { ComparisonBanner } from './ComparisonBanner';
 import { ComparisonCard } from './ComparisonCard';
@@ -23,6 +25,11 @@ const DIALOGS = {
   rename: RenamePortfolioDialog,
   delete: DeletePortfolioDialog,
 };
+
+const isPrintable = ({ rows, isUpdating }) =>
+  !isUpdating &&
+  rows.some(isRowReady) &&
+  rows.every(row => row.status !== 'loading');
 
 /** The Compare screen for one portfolio. */
 export const PortfolioComparison = ({
@@ -38,6 +45,15 @@ export const PortfolioComparison = ({
   const isEmpty = portfolio.projectIds.length === 0;
   const measureKeys = listMeasureKeys(isLikeForLike);
   const OpenDialog = DIALOGS[dialogName];
+  const { pdfAction, reportDialog } = useReportDialog({
+    content: isPrintable(comparison) && {
+      kind: 'compare',
+      name: portfolio.name,
+      rows: comparison.rows,
+      measureKeys,
+    },
+    queries: [comparison],
+  });
 
   const addAction = {
     label: 'Add project',
@@ -76,7 +92,7 @@ export const PortfolioComparison = ({
         describeProjectCount(portfolio),
         SYNC_STATES[portfolio.syncState].label,
       ])}
-      actions={isEmpty ? menuActions : [addAction, ...menuActions]}
+      actions={isEmpty ? menuActions : [addAction, pdfAction, ...menuActions]}
       onTitlePress={onTitlePress}
       isScrollable
     >
@@ -98,12 +114,17 @@ export const PortfolioComparison = ({
             onPeriodChange={onPeriodChange}
             onLikeForLikeChange={setIsLikeForLike}
           />
-          <ComparisonCharts rows={comparison.rows} measureKeys={measureKeys} />
+          <ComparisonCharts
+            portfolio={portfolio}
+            rows={comparison.rows}
+            measureKeys={measureKeys}
+          />
         </>
       )}
       {OpenDialog && (
         <OpenDialog portfolio={portfolio} onClose={() => setDialogName(null)} />
       )}
+      {reportDialog}
     </ScreenLayout>
   );
 };

@@ -5,10 +5,9 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { RequestState } from '../../components/RequestState';
 import { spacing } from '../../constants/tokens';
-import { useMarketQuery } from '../../hooks/useMarketQuery';
 import { useProjectSearch } from '../../hooks/useProjectSearch';
 import { useRecentProjects } from '../../hooks/useRecentProjects';
-import { buildProjectPath } from '../../services/projectRequests';
+import { useSimilarProjects } from '../../hooks/useSimilarProjects';
 
 const MAX_RECENT_COUNT = 4;
 
@@ -26,12 +25,7 @@ const Suggestions = ({ firstProjectId, renderProject }) => {
   const recentProjects = useRecentProjects().slice(0, MAX_RECENT_COUNT);
   // Fixed on mount, so that the list does not change under the user's finger.
   const [referenceId] = useState(firstProjectId);
-  const nearby = useMarketQuery({
-    path: `${buildProjectPath(referenceId)}/nearby`,
-    isEnabled: referenceId !== undefined,
-  });
-  const similarProjects =
-    nearby.data?.comparables.map(({ project }) => project) ?? [];
+  const similarProjects = useSimilarProjects(referenceId);
 
   if (recentProjects.length + similarProjects.length === 0) {
     return (
@@ -50,7 +44,7 @@ const Suggestions = ({ firstProjectId, renderProject }) => {
         renderProject={renderProject}
       />
       <Section
-        title="Similar to the first project, and nearby"
+        title="Similar projects nearby"
         projects={similarProjects}
         renderProject={renderProject}
       />

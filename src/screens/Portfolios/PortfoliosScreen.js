@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { NoticeBanner } from '../../components/NoticeBanner';
 import {
   CreatePortfolioDialog,
   DeletePortfolioDialog,
@@ -12,12 +14,31 @@ import { spacing } from '../../constants/tokens';
 import { formatCount } from '../../domain/format';
 import { useLayout } from '../../hooks/useLayout';
 import { usePortfolio, usePortfolios } from '../../hooks/usePortfolios';
+import { useSession } from '../../hooks/useSession';
 import { PortfolioCard } from './PortfolioCard';
 
 const MIN_CARD_WIDTH = 360;
 
+const SignInNotice = () => {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.cell}>
+      <NoticeBanner
+        icon="cloud-sync-outline"
+        tone="info"
+        message="Sign in to have your portfolios on all your devices."
+        action={{
+          label: 'Sign in',
+          onPress: () => navigation.navigate('SignIn'),
+        }}
+      />
+    </View>
+  );
+};
+
 export const PortfoliosScreen = ({ navigation }) => {
   const portfolios = usePortfolios();
+  const { user } = useSession();
   const { width, fontScale } = useLayout();
   const [dialog, setDialog] = useState(null);
   const editedPortfolio = usePortfolio(dialog?.portfolioId);
@@ -71,6 +92,7 @@ export const PortfoliosScreen = ({ navigation }) => {
           renderItem={renderCard}
           initialNumToRender={6}
           windowSize={3}
+          ListFooterComponent={user ? null : <SignInNotice />}
           style={styles.list}
         />
       )}
