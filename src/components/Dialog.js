@@ -17,7 +17,8 @@ const MAX_DIALOG_WIDTH = 560;
 
 /**
  * A centred dialog, or a bottom sheet on a phone. It is open while it is mounted.
- * With `hasUnsavedInput`, a tap outside does not close it.
+ * With `hasUnsavedInput`, a tap outside does not close it. To wait until iOS has removed it, set
+ * `isVisible` to false and unmount it in `onDismiss`.
  */
 export const Dialog = ({
   title,
@@ -25,6 +26,8 @@ export const Dialog = ({
   onClose,
   actions,
   hasUnsavedInput = false,
+  isVisible = true,
+  onDismiss,
   children,
 }) => {
   const { isPhone } = useLayout();
@@ -38,6 +41,8 @@ export const Dialog = ({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      visible={isVisible}
+      onDismiss={onDismiss}
       onRequestClose={onClose}
     >
       <Pressable

@@ -6,11 +6,8 @@ import {
   formatSaleFloor,
   formatSgd,
 } from '../domain/format';
-import {
-  describeUnpricedSale,
-  joinParts,
-  SALE_TYPE_LABELS,
-} from '../domain/labels';
+import { describeUnpricedSale, SALE_TYPE_LABELS } from '../domain/labels';
+import { describeSaleUnit } from '../domain/projectText';
 import { getAreaUnitLabel } from '../domain/units';
 import { Pill } from './Pill';
 import { TwoLineCell } from './TableRows';
@@ -70,8 +67,7 @@ const buildTabletColumns = unit => [
     key: 'floor',
     title: 'Floor',
     flex: 1.1,
-    renderCell: sale =>
-      joinParts([sale.stack && sale.block, formatSaleFloor(sale)]),
+    renderCell: describeSaleUnit,
   },
   { key: 'kind', title: 'Sale', renderCell: renderSaleKind },
   {

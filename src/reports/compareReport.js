@@ -32,12 +32,13 @@ import {
   buildFigureColumns,
   listFigureDefinitions,
   listHighlightTiles,
-  PROJECT_GROUP_SIZE,
+  FIRST_PROJECT_GROUP_SIZE,
   renderProjectDetail,
 } from './parts/projectRows';
 import { renderNameCell, renderTableSection } from './parts/table';
 
 const PRICE_CHART_HEIGHT = 200;
+const FIGURES_WIDTH_PCT = 58;
 
 const NAME_COLUMNS = [
   { widthPct: 2.5, renderCell: row => renderSwatch(row.color, 'dot') },
@@ -51,9 +52,17 @@ const renderMeasureTable = ({ keys, rows, unit, ...heading }) =>
   keys.length > 0 &&
   renderTableSection({
     ...heading,
-    columns: [...NAME_COLUMNS, ...buildFigureColumns({ keys, rows, unit })],
+    columns: [
+      ...NAME_COLUMNS,
+      ...buildFigureColumns({
+        keys,
+        rows,
+        unit,
+        widthPct: FIGURES_WIDTH_PCT / keys.length,
+      }),
+    ],
     rows,
-    groupSize: PROJECT_GROUP_SIZE,
+    firstGroupSize: FIRST_PROJECT_GROUP_SIZE,
   });
 
 const renderOmittedRows = rows =>

@@ -1,5 +1,5 @@
 import { formatPeriod } from '../domain/dates';
-import { describeLocation, joinParts } from '../domain/labels';
+import { describeLocation } from '../domain/labels';
 import { UNIT_MIX_EXPLANATION } from '../domain/measures';
 import { findPeriodBreakdown } from '../domain/projectFacts';
 import {
@@ -12,7 +12,6 @@ import {
   listTowerViews,
   SIZES_VIEW,
 } from '../domain/tower/towerGrid';
-import { findReferenceMetrics } from '../domain/tower/towerScale';
 import { renderFootnote } from './parts/layout';
 import { listFigureDefinitions } from './parts/projectRows';
 import { listTowerDefinitions, renderTowerSheets } from './parts/towerSheets';
@@ -36,15 +35,12 @@ const OPTIONAL_PARTS = {
   nearby: 'what is nearby',
 };
 
-const renderTowers = ({ project, sales, metricsByPeriod }, views, unit) => [
+const renderTowers = ({ project, sales, referenceMetrics }, views, unit) => [
   views.slice(0, MAX_TOWER_VIEW_COUNT).map(view =>
     renderTowerSheets({
       grid: buildTowerGrid({ project, sales, view: view.value }),
-      title: joinParts([
-        `Latest sale ${unit} by floor`,
-        views.length > 1 && view.label,
-      ]),
-      referenceMetrics: findReferenceMetrics(metricsByPeriod),
+      viewLabel: views.length > 1 && view.label,
+      referenceMetrics,
       valueKey: 'rate',
       unit,
     }),
@@ -83,17 +79,18 @@ const renderBody = (content, views, unit) => {
         { ...period, quarterlyRent: breakdown.quarterlyRent, metrics },
         unit,
       ),
-    listings && renderListings(listings, metrics.medianPsf, unit),
+    rentals && renderRentals(rentals, unit),
     renderTowers(content, views, unit),
     renderSales(sales, unit),
-    rentals && renderRentals(rentals, unit),
+    listings && renderListings(listings, metrics.medianPsf, unit),
+
     nearby && project.lat !== null && renderNearby(project, nearby, unit),
   ];
 };
 
 /**
- * `content` holds the `project`, its `sales`, `metricsByPeriod` and the `metrics` of the period on
- * screen. The OPTIONAL_PARTS are undefined when they could not be loaded.
+ * `content` holds the `project`, its `sales`, the `metrics` of the period on screen and the tower's
+ * `referenceMetrics`. The OPTIONAL_PARTS are undefined when they could not be loaded.
  */
 export const buildProjectReport = (content, unit) => {
   const { project, metrics, sales } = content;

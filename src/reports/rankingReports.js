@@ -24,7 +24,7 @@ import {
   buildFigureColumns,
   listFigureDefinitions,
   listHighlightTiles,
-  PROJECT_GROUP_SIZE,
+  FIRST_PROJECT_GROUP_SIZE,
   renderProjectDetail,
 } from './parts/projectRows';
 import { renderScanPlot } from './parts/scanPlot';
@@ -33,6 +33,8 @@ import {
   renderTableSection,
   renderTwoLineCell,
 } from './parts/table';
+
+const THREE_LINE_GROUP_SIZE = 18;
 
 const HIGHLIGHTS_HEADING = {
   title: 'At a glance',
@@ -81,7 +83,10 @@ const renderRankingTable = ({ ranking, columnKeys }, unit) =>
       }),
     ],
     rows: ranking.items,
-    groupSize: PROJECT_GROUP_SIZE,
+    firstGroupSize: FIRST_PROJECT_GROUP_SIZE,
+    groupSize: ranking.items[0].matchingSales
+      ? THREE_LINE_GROUP_SIZE
+      : undefined,
   });
 
 /** One definition for each deal tag and approximate distance among `rows`. */
@@ -114,9 +119,11 @@ const buildRankingFields = ({ ranking, columnKeys }, criteria, unit) => ({
 });
 
 const renderScanOverview = ({ ranking, point, radiusKm }, unit) => html`
-  <div class="block row">
-    <div>${renderScanPlot({ point, radiusKm, rows: ranking.items })}</div>
-    <div class="wide">
+  <div class="block row overview">
+    <div class="plot">
+      ${renderScanPlot({ point, radiusKm, rows: ranking.items })}
+    </div>
+    <div>
       ${renderHeading(HIGHLIGHTS_HEADING)}
       ${splitIntoGroups(listHighlightTiles(ranking.items, unit), 2).map(renderTiles)}
     </div>
@@ -141,7 +148,7 @@ export const buildScanReport = (content, unit) => {
 };
 
 export const buildShortlistReport = (content, unit) => {
-  const { preset, criteria } = content.settings;
+  const { preset, criteria } = content;
   const { label, description } = getPreset(preset);
   return {
     ...buildRankingFields(content, criteria, unit),

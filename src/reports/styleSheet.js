@@ -73,7 +73,13 @@ const pageRules = css`
     min-width: 0;
   }
   .row > .wide {
-    flex: 1.6;
+    flex: 2;
+  }
+  .row > .plot {
+    flex: 0 0 200px;
+  }
+  .overview {
+    align-items: center;
   }
   .row > .block {
     margin-top: 0;
@@ -106,7 +112,7 @@ const coverRules = css`
     letter-spacing: -0.2px;
   }
   h1 {
-    margin-top: 18px;
+    margin-top: 14px;
     font-size: 28px;
     font-weight: 800;
     line-height: 1.15;
@@ -132,7 +138,7 @@ const coverRules = css`
   }
   .parties {
     margin-top: 10px;
-    padding: 12px 24px;
+    padding: 10px 24px;
     border: 1px solid ${palette.divider};
     border-radius: 12px;
   }
@@ -219,7 +225,7 @@ const figureRules = css`
     gap: 12px;
   }
   .facts > div {
-    flex: 1;
+    flex: auto;
     padding-left: 12px;
     border-left: 1px solid ${palette.divider};
   }
@@ -320,6 +326,7 @@ const tableRules = css`
   th,
   td {
     padding: 4px 6px;
+    line-height: 1.3;
     text-align: left;
   }
   th {

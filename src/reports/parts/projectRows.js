@@ -15,8 +15,8 @@ import { sortRows } from '../../domain/sorting';
 import { html } from '../html';
 import { renderChangePill } from './figures';
 
-/** Rows of two lines, of which two groups fill a page. */
-export const PROJECT_GROUP_SIZE = 10;
+/** The rows of two lines that fit on the first page, under the banner and the highlights. */
+export const FIRST_PROJECT_GROUP_SIZE = 10;
 
 const DEFAULT_FIGURE_WIDTH_PCT = 9.5;
 const FIGURE_WIDTHS_PCT = {
@@ -59,11 +59,17 @@ export const renderFigure = (key, row, unit) => {
 };
 
 /** Table columns for the FIGURES `keys` of `rows` (`{project, metrics}`). */
-export const buildFigureColumns = ({ keys, rows, unit, highlightedKey }) =>
+export const buildFigureColumns = ({
+  keys,
+  rows,
+  unit,
+  highlightedKey,
+  widthPct,
+}) =>
   keys.map(key => ({
     title: getColumnTitle(key, rows[0], unit),
     align: 'right',
-    widthPct: FIGURE_WIDTHS_PCT[key] ?? DEFAULT_FIGURE_WIDTH_PCT,
+    widthPct: widthPct ?? FIGURE_WIDTHS_PCT[key] ?? DEFAULT_FIGURE_WIDTH_PCT,
     isHighlighted: key === highlightedKey,
     renderCell: row => renderFigure(key, row, unit),
   }));
@@ -76,8 +82,11 @@ export const listHighlightTiles = (rows, unit) =>
       row => getValue(row) !== null && !isMarked(key, row),
     );
     const [row] = sortRows(candidates, getValue, order);
+    const qualifier = rows.some(candidate => isMarked(key, candidate))
+      ? `, except ${UNIT_MIX_MARK}`
+      : '';
     return {
-      label: key === 'price' ? `${label} ${unit}` : label,
+      label: key === 'price' ? `${label} ${unit}` : `${label}${qualifier}`,
       value: row ? formatValue(row, unit) : NOT_AVAILABLE,
       detail: row ? row.project.name : 'Too few comparable records',
     };

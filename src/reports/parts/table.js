@@ -2,7 +2,9 @@ import { formatCount } from '../../domain/format';
 import { html } from '../html';
 import { renderSection, splitIntoGroups } from './layout';
 
-const DEFAULT_GROUP_SIZE = 15;
+const DEFAULT_FIRST_GROUP_SIZE = 15;
+// A page holds this many rows of two lines.
+const DEFAULT_GROUP_SIZE = 25;
 
 const getCellClass = column =>
   [
@@ -42,20 +44,25 @@ export const renderTable = (columns, rows, firstIndex = 0) => html`
 
 /**
  * A titled table, or nothing without `rows`. WebKit does not repeat a table's header on later
- * pages, so the rows are printed as unbreakable tables of `groupSize`, each with the header.
+ * pages, so the rows are printed as unbreakable tables, each with the header: one of
+ * `firstGroupSize` rows, which can share a page, then as many of `groupSize` as it takes.
  */
 export const renderTableSection = ({
   columns,
   rows,
+  firstGroupSize = DEFAULT_FIRST_GROUP_SIZE,
   groupSize = DEFAULT_GROUP_SIZE,
   ...heading
 }) =>
-  splitIntoGroups(rows, groupSize).map((groupRows, groupIndex) => {
-    const table = renderTable(columns, groupRows, groupIndex * groupSize);
-    return groupIndex === 0
-      ? renderSection(heading, table)
-      : html`<div class="block continuation">${table}</div>`;
-  });
+  rows.length > 0 && [
+    renderSection(heading, renderTable(columns, rows.slice(0, firstGroupSize))),
+    splitIntoGroups(rows.slice(firstGroupSize), groupSize).map(
+      (groupRows, groupIndex) =>
+        html`<div class="block continuation">
+          ${renderTable(columns, groupRows, firstGroupSize + groupIndex * groupSize)}
+        </div>`,
+    ),
+  ];
 
 /** The first `maxCount` of `records`, with a `subtitle` that states the cap: "The latest 30 of 412 sales". */
 export const capRecords = (records, { maxCount, noun, ordering }) => {

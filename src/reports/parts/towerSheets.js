@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { min, range } from 'd3-array';
 
 import { palette, towerScale } from '../../constants/tokens';
 import { joinParts } from '../../domain/labels';
@@ -8,6 +8,7 @@ import {
   describeCell,
   describeColumn,
   formatFloorLabel,
+  listValueOptions,
 } from '../../domain/tower/towerLabels';
 import {
   getCellColors,
@@ -22,11 +23,12 @@ import { renderSection } from './layout';
 // Lengths are in the units of a sheet's viewBox, which is scaled to the page width.
 const MAX_SHEET_COLUMN_COUNT = 14;
 const GRID_WIDTH = 924;
-const PREFERRED_GRID_HEIGHT = 640;
+const PREFERRED_GRID_HEIGHT = 540;
 const FLOOR_LABEL_WIDTH = 36;
 const COLUMN_LABEL_HEIGHT = 38;
 const MAX_COLUMN_PITCH = 200;
-const MIN_ROW_PITCH = 17;
+const MIN_CELL_PITCH = 17;
+const MIN_ROW_PITCH = 13;
 const MAX_ROW_PITCH = 44;
 const MIN_TWO_LINE_HEIGHT = 34;
 
@@ -39,8 +41,28 @@ const LEGEND_ITEMS = [
   shape: 'cell',
 }));
 
+const getRowPitch = ({ floors, cells }) => {
+  const minRowSpan = min(cells, cell => cell.sale && cell.rowSpan);
+  return Math.max(
+    MIN_ROW_PITCH,
+    MIN_CELL_PITCH / minRowSpan,
+    Math.min(MAX_ROW_PITCH, Math.floor(PREFERRED_GRID_HEIGHT / floors.length)),
+  );
+};
+
+/** True when a sheet takes more than half a page. */
+export const isTallGrid = grid =>
+  getRowPitch(grid) * grid.floors.length > PREFERRED_GRID_HEIGHT;
+
+/** "Block 21 · Sale psf". */
+export const describeSheetContent = ({ viewLabel, valueKey, unit }) =>
+  joinParts([
+    viewLabel,
+    listValueOptions(unit).find(option => option.value === valueKey).label,
+  ]);
+
 /** Divides the columns evenly among the fewest sheets that keep the cells legible. */
-export const splitIntoSheets = grid => {
+const splitIntoSheets = grid => {
   const sheetCount = Math.ceil(grid.columns.length / MAX_SHEET_COLUMN_COUNT);
   const columnCount = Math.ceil(grid.columns.length / sheetCount);
   const geometry = {
@@ -48,13 +70,7 @@ export const splitIntoSheets = grid => {
       MAX_COLUMN_PITCH,
       Math.floor(GRID_WIDTH / columnCount),
     ),
-    rowPitch: Math.max(
-      MIN_ROW_PITCH,
-      Math.min(
-        MAX_ROW_PITCH,
-        Math.floor(PREFERRED_GRID_HEIGHT / grid.floors.length),
-      ),
-    ),
+    rowPitch: getRowPitch(grid),
   };
   return range(0, grid.columns.length, columnCount).map(firstIndex => ({
     geometry,
@@ -130,14 +146,14 @@ const renderSheet = ({ geometry, floors, columns, cells }, options) => {
       fill="${palette.textOnFill}"
     >
       ${columns.map((column, index) => renderColumnLabel(column, (index + 0.5) * columnPitch, options.unit))}
-      ${floors.map((floor, index) => html`<text x="${-FLOOR_LABEL_WIDTH}" y="${(index + 0.5) * rowPitch + 4}" text-anchor="start">${formatFloorLabel(floor)}</text>`)}
+      ${floors.map((floor, index) => html`<text x="${-FLOOR_LABEL_WIDTH}" y="${(index + 0.5) * rowPitch + 4}" text-anchor="start" font-size="10.5">${formatFloorLabel(floor)}</text>`)}
       ${cells.map(cell => renderCell(cell, geometry, options))}
     </svg>
   `;
 };
 
 /** A tower `grid` as one section per sheet, each with every floor, its labels and the legend. */
-export const renderTowerSheets = ({ grid, title, ...options }) => {
+export const renderTowerSheets = ({ grid, ...options }) => {
   const { referenceMetrics, unit } = options;
   const sheets = splitIntoSheets(grid);
   const axes = `Floors by ${grid.hasStacks ? 'stack and size' : 'unit size'} (${getAreaUnitLabel(unit)})`;
@@ -145,7 +161,8 @@ export const renderTowerSheets = ({ grid, title, ...options }) => {
     renderSection(
       {
         title: joinParts([
-          title,
+          'Tower grid',
+          describeSheetContent(options),
           sheets.length > 1 && `Part ${index + 1} of ${sheets.length}`,
         ]),
         subtitle: joinParts([axes, describeTowerScale(referenceMetrics, unit)]),

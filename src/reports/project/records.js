@@ -20,7 +20,7 @@ import { getAreaUnitLabel } from '../../domain/units';
 import { renderChangePill, renderPill } from '../parts/figures';
 import { capRecords, renderTableSection } from '../parts/table';
 
-const SALE_CAP = { maxCount: 30, noun: 'sale', ordering: 'latest' };
+const SALE_CAP = { maxCount: 40, noun: 'sale', ordering: 'latest' };
 const RENTAL_CAP = { maxCount: 15, noun: 'lease', ordering: 'latest' };
 const LISTING_CAP = { maxCount: 15, noun: 'listing', ordering: 'cheapest' };
 

@@ -6,8 +6,8 @@ import { StaticTable } from '../../components/DataTable';
 import { Pill } from '../../components/Pill';
 import { TwoLineCell } from '../../components/TableRows';
 import { palette, spacing } from '../../constants/tokens';
-import { formatCount } from '../../domain/format';
 import { describeComparable } from '../../domain/priceCheck';
+import { describeComparables } from '../../domain/priceCheckText';
 import { useLayout } from '../../hooks/useLayout';
 import { useUnit } from '../../hooks/useUnit';
 
@@ -99,14 +99,13 @@ const ComparableItem = ({ row }) => (
   </View>
 );
 
-export const ComparablesCard = ({ estimate: { comparables, saleCount } }) => {
+export const ComparablesCard = ({ estimate }) => {
   const { isPhone } = useLayout();
   const unit = useUnit();
-  const rows = comparables.map(item => describeComparable(item, unit));
+  const rows = estimate.comparables.map(item => describeComparable(item, unit));
   return (
     <Card
-      title="The sales that mattered most"
-      subtitle={`${comparables.length} of ${formatCount(saleCount, 'sale')}, each with its ${unit} adjusted for date, size and floor`}
+      {...describeComparables(estimate, unit)}
       isFlush={!isPhone}
       style={styles.card}
     >

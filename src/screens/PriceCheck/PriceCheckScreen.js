@@ -7,34 +7,12 @@ import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { formatSgd } from '../../domain/format';
 import { describeProject, joinParts } from '../../domain/labels';
+import { ESTIMATE_METHOD_NOTES } from '../../domain/priceCheckText';
 import { useLayout } from '../../hooks/useLayout';
 import { usePriceCheck } from '../../hooks/usePriceCheck';
+import { useReportDialog } from '../../hooks/useReportDialog';
 import { EstimateResult, EstimateSkeleton, NoEstimate } from './EstimateResult';
 import { PriceCheckForm } from './PriceCheckForm';
-
-const METHOD_NOTES = [
-  {
-    icon: 'home-search-outline',
-    title: 'Sales in this project',
-    detail: 'Recent ones of a similar size count most.',
-  },
-  {
-    icon: 'tune-variant',
-    title: 'Adjusted to this home',
-    detail: 'For how the market has moved since, and for size and floor.',
-  },
-  {
-    icon: 'arrow-expand-horizontal',
-    title: 'A likely range',
-    detail: 'About 8 in 10 homes sell inside it.',
-  },
-  {
-    icon: 'eye-off-outline',
-    title: 'What it cannot see',
-    detail:
-      'Renovation, facing and view, which can put a fair price outside the range.',
-  },
-];
 
 const PriceCheckBody = ({ project, priceCheck }) =>
   project.type === 'landed' ? (
@@ -43,7 +21,7 @@ const PriceCheckBody = ({ project, priceCheck }) =>
     <FormResultLayout
       form={<PriceCheckForm project={project} {...priceCheck} />}
       notesTitle="How the estimate works"
-      notes={METHOD_NOTES}
+      notes={ESTIMATE_METHOD_NOTES}
     >
       <EstimateResult project={project} {...priceCheck} />
     </FormResultLayout>
@@ -56,6 +34,18 @@ export const PriceCheckScreen = ({ route }) => {
   const project = projectQuery.data;
   const estimatedPrice = priceCheck.estimate?.estimatedPrice ?? null;
   const queries = [projectQuery, salesQuery, estimateQuery];
+  const { inputs } = priceCheck.form;
+  const hasEstimate =
+    project && inputs && estimatedPrice !== null && !isOutdated;
+  const { pdfAction, reportDialog } = useReportDialog({
+    content: hasEstimate && {
+      kind: 'priceCheck',
+      project,
+      estimate: priceCheck.estimate,
+      askingPrice: inputs.askingPrice,
+    },
+    queries,
+  });
 
   const footer = isPhone && estimatedPrice !== null && (
     <HeadlineBar
@@ -68,6 +58,7 @@ export const PriceCheckScreen = ({ route }) => {
     <ScreenLayout
       title="Check a price"
       subtitle={project && joinParts([project.name, describeProject(project)])}
+      actions={project && project.type !== 'landed' ? [pdfAction] : []}
       isScrollable={!isWide}
       footer={footer}
     >
@@ -87,6 +78,7 @@ export const PriceCheckScreen = ({ route }) => {
       >
         {() => <PriceCheckBody project={project} priceCheck={priceCheck} />}
       </RequestState>
+      {reportDialog}
     </ScreenLayout>
   );
 };

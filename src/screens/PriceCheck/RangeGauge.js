@@ -5,15 +5,11 @@ import { ChartLegend } from '../../components/charts/ChartLegend';
 import { palette, radii, spacing } from '../../constants/tokens';
 import { formatSgd } from '../../domain/format';
 import { buildGaugeGeometry } from '../../domain/priceCheck';
+import { GAUGE_LEGEND } from '../../domain/priceCheckText';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 
 const TRACK_HEIGHT = 14;
 const MARKER_SIZE = 22;
-
-const LEGEND_ITEMS = [
-  { label: 'Likely range (80%)', color: palette.chartBar, shape: 'dot' },
-  { label: 'Estimate', color: palette.chartLine, shape: 'dot' },
-];
 
 /** Centres its child on `position` (0 to 1) of the row, but never past either end. */
 const Positioned = ({ position, style, children }) => {
@@ -86,7 +82,7 @@ export const RangeGauge = ({ estimate, askingPrice }) => {
         </AppText>
       </View>
       <View style={styles.legend}>
-        <ChartLegend items={LEGEND_ITEMS} />
+        <ChartLegend items={GAUGE_LEGEND} />
       </View>
     </View>
   );

@@ -9,10 +9,11 @@ import {
   getMeasureValue,
   MEASURES,
 } from '../../domain/measures';
+import { describeMeasureDetail } from '../../domain/projectText';
 import { useUnit } from '../../hooks/useUnit';
 
 /** One measure of a project, which explains itself when pressed. */
-export const MeasureTile = ({ measureKey, project, metrics, detail }) => {
+export const MeasureTile = ({ measureKey, project, metrics }) => {
   const unit = useUnit();
   const [isExplained, setIsExplained] = useState(false);
   const { label, isChange } = MEASURES[measureKey];
@@ -22,7 +23,11 @@ export const MeasureTile = ({ measureKey, project, metrics, detail }) => {
       <MetricTile
         label={label}
         value={formatMeasure(measureKey, metrics, unit)}
-        detail={value === null ? 'Tap to see why' : detail}
+        detail={
+          value === null
+            ? 'Tap to see why'
+            : describeMeasureDetail(measureKey, metrics, unit)
+        }
         color={isChange ? palette[getChangeTone(value)] : undefined}
         onPress={() => setIsExplained(true)}
       />

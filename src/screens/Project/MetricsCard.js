@@ -7,8 +7,9 @@ import { PeriodControl } from '../../components/PeriodControl';
 import { RequestState } from '../../components/RequestState';
 import { palette } from '../../constants/tokens';
 import { formatPeriod } from '../../domain/dates';
-import { formatCount, formatPriceRate } from '../../domain/format';
+import { formatPriceRate } from '../../domain/format';
 import { describeDistrictPosition } from '../../domain/projectFacts';
+import { describePriceUnit, KEY_MEASURE_KEYS } from '../../domain/projectText';
 import { useUnit } from '../../hooks/useUnit';
 import { MeasureTile } from './MeasureTile';
 import { MetricsSkeleton } from './ProjectSkeleton';
@@ -17,7 +18,7 @@ const MedianPrice = ({ project, metrics }) => {
   const unit = useUnit();
   const hasPrice = metrics.medianPsf !== null;
   return (
-    <View>
+    <View testID="median-price">
       <AppText variant="label">Median price · {formatPeriod(metrics)}</AppText>
       <View style={styles.priceRow}>
         <AppText
@@ -28,7 +29,7 @@ const MedianPrice = ({ project, metrics }) => {
         </AppText>
         {hasPrice && (
           <AppText color={palette.textOnFill}>
-            {project.areaBasis === 'land' ? `${unit} of land` : unit}
+            {describePriceUnit(project, unit)}
           </AppText>
         )}
       </View>
@@ -46,33 +47,15 @@ export const MetricsCard = ({
   onPeriodChange,
   style,
 }) => {
-  const unit = useUnit();
   const renderMetrics = metrics => {
     const tileProps = { project, metrics };
     return (
       <>
         <MedianPrice {...tileProps} />
         <MetricTileGrid>
-          <MeasureTile
-            {...tileProps}
-            measureKey="rent"
-            detail={`${unit} · ${formatCount(metrics.rentalCount, 'lease')}`}
-          />
-          <MeasureTile {...tileProps} measureKey="yield" detail="a year" />
-          <MeasureTile
-            {...tileProps}
-            measureKey="capitalGain"
-            detail={
-              metrics.hasUnitMixChanged
-                ? 'Unit mix changed'
-                : 'first to last 6 months'
-            }
-          />
-          <MeasureTile
-            {...tileProps}
-            measureKey="volume"
-            detail={metrics.volume === 1 ? 'sale' : 'sales'}
-          />
+          {KEY_MEASURE_KEYS.map(key => (
+            <MeasureTile key={key} {...tileProps} measureKey={key} />
+          ))}
         </MetricTileGrid>
       </>
     );

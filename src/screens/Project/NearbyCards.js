@@ -8,6 +8,10 @@ import { ProjectRow } from '../../components/ProjectRow';
 import { spacing } from '../../constants/tokens';
 import { formatDistance, formatPriceRate } from '../../domain/format';
 import { describeProject, joinParts } from '../../domain/labels';
+import {
+  describeDistanceBasis,
+  SCHOOL_DISTANCE_NOTICE,
+} from '../../domain/projectText';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useUnit } from '../../hooks/useUnit';
@@ -66,9 +70,7 @@ export const NearbyCards = ({ project, nearby }) => {
       />
     );
   }
-  const distanceNote = project.isPositionApproximate
-    ? 'Approximate distances from its street'
-    : 'Approximate straight-line distances';
+  const distanceNote = describeDistanceBasis(project);
   const columnStyle = [styles.column, !isPhone && styles.half];
   return (
     <View style={[styles.column, !isPhone && styles.row]}>
@@ -87,10 +89,7 @@ export const NearbyCards = ({ project, nearby }) => {
           ) : (
             <AppText>None within 2 km.</AppText>
           )}
-          <AppText variant="caption">
-            The Ministry of Education measures distance differently, so this is
-            no promise of registration priority.
-          </AppText>
+          <AppText variant="caption">{SCHOOL_DISTANCE_NOTICE}</AppText>
         </Card>
       </View>
     </View>

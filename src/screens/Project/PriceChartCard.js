@@ -4,17 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
-import { palette } from '../../constants/tokens';
 import { formatQuarter, formatSaleDate } from '../../domain/dates';
 import { formatArea, formatCount, formatSgd } from '../../domain/format';
 import { buildPriceChart } from '../../domain/projectCharts';
+import { PRICE_CHART_LEGEND } from '../../domain/projectText';
 import { getAreaUnitLabel } from '../../domain/units';
 import { useUnit } from '../../hooks/useUnit';
-
-const LEGEND_ITEMS = [
-  { label: 'One sale', color: palette.chartBar, shape: 'dot' },
-  { label: 'Quarterly median', color: palette.chartLine },
-];
 
 const formatTick = value => formatSgd(value);
 
@@ -54,7 +49,7 @@ export const PriceChartCard = ({ sales, filters }) => {
           style={styles.chart}
         />
       )}
-      {series.length > 0 && <ChartLegend items={LEGEND_ITEMS} />}
+      {series.length > 0 && <ChartLegend items={PRICE_CHART_LEGEND} />}
     </Card>
   );
 };

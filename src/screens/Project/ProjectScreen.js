@@ -8,7 +8,9 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { describeLocation } from '../../domain/labels';
 import { useLayout } from '../../hooks/useLayout';
 import { useProjectResources } from '../../hooks/useProjectResources';
+import { useReportDialog } from '../../hooks/useReportDialog';
 import { useServices } from '../../hooks/useServices';
+import { getReferenceMetrics } from '../Tower/referenceMetrics';
 import { ProjectSkeleton } from './ProjectSkeleton';
 import { ProjectTabs } from './ProjectTabs';
 
@@ -19,6 +21,27 @@ const listQueries = ({ metricsByPeriod, ...queries }) => [
   ...Object.values(metricsByPeriod),
 ];
 
+/** What the PDF prints, or null until the essential resources are there and the rest have settled. */
+const getReportContent = (resources, periodMonths) => {
+  const content = {
+    kind: 'project',
+    project: resources.project.data,
+    metrics: resources.metricsByPeriod[periodMonths].data,
+    referenceMetrics: getReferenceMetrics(resources),
+    sales: resources.transactions.data?.items,
+    rentals: resources.rentals.data?.items,
+    listings: resources.listings.data?.items,
+    breakdown: resources.breakdown.data,
+    nearby: resources.nearby.data,
+  };
+  const isLoading = listQueries(resources).some(
+    query => query.status === 'loading',
+  );
+  return !isLoading && content.project && content.metrics && content.sales
+    ? content
+    : null;
+};
+
 export const ProjectScreen = ({ navigation, route }) => {
   const { projectId } = route.params;
   const { isPhone } = useLayout();
@@ -28,6 +51,10 @@ export const ProjectScreen = ({ navigation, route }) => {
   const [openDialog, setOpenDialog] = useState(null);
   const project = resources.project.data;
   const queries = listQueries(resources);
+  const { pdfAction, reportDialog } = useReportDialog({
+    content: getReportContent(resources, periodMonths),
+    queries,
+  });
 
   useEffect(() => {
     if (project) {
@@ -46,8 +73,8 @@ export const ProjectScreen = ({ navigation, route }) => {
     onPress: () => setOpenDialog('portfolio'),
   };
   const actions = isPhone
-    ? []
-    : [addAction, { ...towerAction, isPrimary: true }];
+    ? [pdfAction]
+    : [addAction, pdfAction, { ...towerAction, isPrimary: true }];
   const footer = isPhone && (
     <>
       <ActionButton
@@ -87,6 +114,7 @@ export const ProjectScreen = ({ navigation, route }) => {
           onClose={() => setOpenDialog(null)}
         />
       )}
+      {reportDialog}
     </ScreenLayout>
   );
 };

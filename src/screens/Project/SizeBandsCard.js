@@ -7,18 +7,15 @@ import { TwoLineCell } from '../../components/TableRows';
 import { spacing } from '../../constants/tokens';
 import {
   formatAreaBand,
-  formatCompactSgd,
   formatCount,
   formatNumber,
   formatPriceRate,
   formatSgd,
 } from '../../domain/format';
+import { formatPriceRange, getSizeBandsTitle } from '../../domain/projectText';
 import { getAreaUnitLabel } from '../../domain/units';
 import { useLayout } from '../../hooks/useLayout';
 import { useUnit } from '../../hooks/useUnit';
-
-const formatPriceRange = ({ minPrice, maxPrice }) =>
-  [...new Set([minPrice, maxPrice].map(formatCompactSgd))].join(' to ');
 
 const buildColumns = (unit, isPhone) => {
   const size = {
@@ -83,11 +80,7 @@ export const SizeBandsCard = ({ project, sizeBands, periodMonths }) => {
   return (
     <Card
       isFlush
-      title={
-        project.areaBasis === 'land'
-          ? 'Prices by land size'
-          : 'Prices by unit size'
-      }
+      title={getSizeBandsTitle(project)}
       subtitle={`Sales in the last ${periodMonths} months`}
       style={styles.card}
     >

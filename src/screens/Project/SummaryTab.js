@@ -5,33 +5,22 @@ import { ListRow } from '../../components/ListRow';
 import { MetricTileGrid } from '../../components/MetricTile';
 import { RequestState } from '../../components/RequestState';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import { formatCount, formatSgd } from '../../domain/format';
+import { formatSgd } from '../../domain/format';
 import { findPeriodBreakdown } from '../../domain/projectFacts';
+import {
+  LIKE_FOR_LIKE_HEADING,
+  LIKE_FOR_LIKE_MEASURE_KEYS,
+} from '../../domain/projectText';
 import { MeasureTile } from './MeasureTile';
 import { NearbyCards } from './NearbyCards';
 import { SizeBandsCard } from './SizeBandsCard';
 
 const LikeForLikeCard = props => (
-  <Card
-    title="Like for like"
-    subtitle="The same measures, comparing similar homes only"
-  >
+  <Card {...LIKE_FOR_LIKE_HEADING}>
     <MetricTileGrid>
-      <MeasureTile
-        {...props}
-        measureKey="adjustedGain"
-        detail="same size and floor"
-      />
-      <MeasureTile
-        {...props}
-        measureKey="matchedYield"
-        detail={`same sizes · ${formatCount(props.metrics.matchedSaleCount, 'sale')}`}
-      />
-      <MeasureTile
-        {...props}
-        measureKey="vsNearby"
-        detail="resales of similar age and tenure"
-      />
+      {LIKE_FOR_LIKE_MEASURE_KEYS.map(key => (
+        <MeasureTile key={key} {...props} measureKey={key} />
+      ))}
     </MetricTileGrid>
   </Card>
 );

@@ -11,6 +11,7 @@ import {
 } from '../../domain/format';
 import { describeBedrooms } from '../../domain/labels';
 import { getChangeTone } from '../../domain/measures';
+import { formatListingMedianDifference } from '../../domain/projectText';
 
 export const LISTING_SORT_VALUES = {
   posted: listing => listing.postedAt,
@@ -32,10 +33,6 @@ const renderEstimateDifference = ({ vsEstimatePct }) =>
   );
 
 export const buildListingColumns = ({ unit, isPhone, medianPsf }) => {
-  const formatMedianDifference = listing =>
-    formatSignedPercent(
-      medianPsf === null ? null : (listing.psf / medianPsf - 1) * 100,
-    );
   const columns = [
     {
       key: 'area',
@@ -81,7 +78,7 @@ export const buildListingColumns = ({ unit, isPhone, medianPsf }) => {
       title: 'vs median',
       align: 'right',
       flex: 0.9,
-      renderCell: formatMedianDifference,
+      renderCell: listing => formatListingMedianDifference(listing, medianPsf),
     },
     {
       key: 'estimate',

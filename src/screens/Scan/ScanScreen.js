@@ -10,6 +10,7 @@ import {
   RADIUS_KM_OPTIONS,
 } from '../../domain/rankings/scanPoint';
 import { useMarketQuery } from '../../hooks/useMarketQuery';
+import { useRankingReportDialog } from '../../hooks/useRankingReportDialog';
 import { useRankingView } from '../../hooks/useRankingView';
 import { useRecentPlaces } from '../../hooks/useRecentPlaces';
 import { useRouteParam } from '../../hooks/useRouteParam';
@@ -80,6 +81,14 @@ export const ScanScreen = () => {
   });
   const ranking = query.data;
   const view = useRankingView({ ranking, sort, onSortChange: setSort });
+  const { pdfAction, reportDialog } = useRankingReportDialog({
+    kind: 'scan',
+    query,
+    view,
+    point,
+    radiusKm,
+    criteria,
+  });
 
   const handlePlaceSelect = place => {
     selectPlace(place);
@@ -95,40 +104,44 @@ export const ScanScreen = () => {
     ranking && !query.isPreviousData ? describeRowCount(ranking) : 'Projects';
 
   return (
-    <RankingLayout
-      key={arrivalCount}
-      title="Location scan"
-      subtitle={point?.name ?? 'Rank the projects around any point'}
-      heading={`${countText} within ${formatRadius(radiusKm)}`}
-      query={query}
-      view={view}
-      ranks={SCAN_RANKS}
-      criteria={criteria}
-      onCriteriaChange={setCriteria}
-      controls={
-        <ScanControls
-          placeSearch={
-            <PlaceSearch point={point} notice={notice} {...pointProps} />
-          }
-          point={point}
-          rows={ranking?.items}
-          radiusKm={radiusKm}
-          onRadiusChange={setRadiusKm}
-          periodMonths={periodMonths}
-          onPeriodChange={setPeriodMonths}
-          sort={sort}
-          onSortChange={setSort}
-        />
-      }
-      idleContent={<ScanIntro {...pointProps} />}
-      emptyContent={
-        <NoProjects
-          radiusKm={radiusKm}
-          criteria={criteria}
-          onRadiusChange={setRadiusKm}
-          onCriteriaChange={setCriteria}
-        />
-      }
-    />
+    <>
+      <RankingLayout
+        key={arrivalCount}
+        title="Location scan"
+        subtitle={point?.name ?? 'Rank the projects around any point'}
+        heading={`${countText} within ${formatRadius(radiusKm)}`}
+        actions={[pdfAction]}
+        query={query}
+        view={view}
+        ranks={SCAN_RANKS}
+        criteria={criteria}
+        onCriteriaChange={setCriteria}
+        controls={
+          <ScanControls
+            placeSearch={
+              <PlaceSearch point={point} notice={notice} {...pointProps} />
+            }
+            point={point}
+            rows={ranking?.items}
+            radiusKm={radiusKm}
+            onRadiusChange={setRadiusKm}
+            periodMonths={periodMonths}
+            onPeriodChange={setPeriodMonths}
+            sort={sort}
+            onSortChange={setSort}
+          />
+        }
+        idleContent={<ScanIntro {...pointProps} />}
+        emptyContent={
+          <NoProjects
+            radiusKm={radiusKm}
+            criteria={criteria}
+            onRadiusChange={setRadiusKm}
+            onCriteriaChange={setCriteria}
+          />
+        }
+      />
+      {reportDialog}
+    </>
   );
 };

@@ -11,6 +11,7 @@ import {
   changePreset,
 } from '../../domain/rankings/shortlistSettings';
 import { useMarketQuery } from '../../hooks/useMarketQuery';
+import { useRankingReportDialog } from '../../hooks/useRankingReportDialog';
 import { useRankingView } from '../../hooks/useRankingView';
 import { useRouteParam } from '../../hooks/useRouteParam';
 import { SavedFilters, SavedFiltersDialog } from './SavedFilters';
@@ -57,6 +58,13 @@ export const ShortlistScreen = ({ route }) => {
   });
   const ranking = query.data;
   const view = useRankingView({ ranking, preset, sort, onSortChange: setSort });
+  const { pdfAction, reportDialog } = useRankingReportDialog({
+    kind: 'shortlist',
+    query,
+    view,
+    preset,
+    criteria,
+  });
 
   const savedFilterProps = {
     settings,
@@ -71,6 +79,7 @@ export const ShortlistScreen = ({ route }) => {
         title="Shortlist"
         subtitle={getPreset(preset).label}
         heading={ranking ? describeRowCount(ranking) : 'Projects'}
+        actions={[pdfAction]}
         query={query}
         view={view}
         ranks={listShortlistRanks(preset)}
@@ -90,6 +99,7 @@ export const ShortlistScreen = ({ route }) => {
         }
       />
       {dialog && <SavedFiltersDialog dialog={dialog} {...savedFilterProps} />}
+      {reportDialog}
     </>
   );
 };

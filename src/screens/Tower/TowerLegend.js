@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { spacing, towerScale } from '../../constants/tokens';
-import { formatPriceRate } from '../../domain/format';
+import { describeTowerScale } from '../../domain/projectText';
 import {
   NO_SALE_COLORS,
   TOWER_STEP_LABELS,
@@ -22,21 +22,13 @@ const Swatch = ({ colors, label }) => (
 
 export const TowerLegend = ({ referenceMetrics }) => {
   const unit = useUnit();
+  const description = describeTowerScale(referenceMetrics, unit);
   if (referenceMetrics === null) {
-    return (
-      <AppText variant="caption">
-        With too few sales for a median, every sale has the same colour. Grey
-        means no sale on record.
-      </AppText>
-    );
+    return <AppText variant="caption">{description}</AppText>;
   }
-  const { periodMonths, medianPsf } = referenceMetrics;
   return (
     <View style={styles.legend}>
-      <AppText variant="label">
-        Against the {periodMonths}-month median,{' '}
-        {formatPriceRate(medianPsf, unit)} {unit}
-      </AppText>
+      <AppText variant="label">{description}</AppText>
       <View style={styles.steps}>
         {towerScale.map((colors, index) => (
           <Swatch

@@ -6,8 +6,9 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { joinParts } from '../../domain/labels';
 import { buildTowerGrid, listTowerViews } from '../../domain/tower/towerGrid';
 import { describeGrid } from '../../domain/tower/towerLabels';
-import { findReferenceMetrics } from '../../domain/tower/towerScale';
 import { useProjectResources } from '../../hooks/useProjectResources';
+import { useReportDialog } from '../../hooks/useReportDialog';
+import { getReferenceMetrics } from './referenceMetrics';
 import { TowerPanels } from './TowerPanels';
 import { TowerSkeleton } from './TowerSkeleton';
 
@@ -50,15 +51,23 @@ export const TowerScreen = ({ navigation, route }) => {
   const project = resources.project.data;
   const sales = resources.transactions.data?.items;
   const { views, view, setView, grid } = useTowerGrid(project, sales);
-  const referenceMetrics = findReferenceMetrics(
-    Object.fromEntries(
-      Object.entries(resources.metricsByPeriod).map(([period, query]) => [
-        period,
-        query.data,
-      ]),
-    ),
-  );
+  const referenceMetrics = getReferenceMetrics(resources);
   const queries = [resources.project, resources.transactions];
+  const { pdfAction, reportDialog } = useReportDialog({
+    content: grid && {
+      kind: 'tower',
+      project,
+      sales,
+      grid,
+      viewLabel:
+        views.length > 1
+          ? views.find(option => option.value === view).label
+          : null,
+      valueKey,
+      referenceMetrics,
+    },
+    queries,
+  });
 
   const renderTower = () =>
     grid ? (
@@ -87,6 +96,7 @@ export const TowerScreen = ({ navigation, route }) => {
     <ScreenLayout
       title="Tower view"
       subtitle={joinParts([project?.name, grid && describeGrid(grid, project)])}
+      actions={grid ? [pdfAction] : []}
     >
       <SavedBanner queries={queries} />
       <RequestState
@@ -95,6 +105,7 @@ export const TowerScreen = ({ navigation, route }) => {
       >
         {renderTower}
       </RequestState>
+      {reportDialog}
     </ScreenLayout>
   );
 };
