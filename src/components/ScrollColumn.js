@@ -6,6 +6,7 @@ import { spacing } from '../constants/tokens';
 export const ScrollColumn = ({ style, children }) => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
+    role="group"
     tabIndex={0}
     style={[styles.column, style]}
     contentContainerStyle={styles.content}
