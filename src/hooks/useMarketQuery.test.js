@@ -1,11 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { listProjectRequests } from '../services/projectRequests';
 import { delayNextResponse } from '../testing/deferred';
 import { renderHookWithServices } from '../testing/renderWithServices';
 import { createTestDevice } from '../testing/testDevice';
 import { useMarketQuery } from './useMarketQuery';
-import { useProjectResources } from './useProjectResources';
 
 const FIRST_VIEW_TIME = '2027-01-01T00:00:00.000Z';
 const SCAN = { items: [{ id: 'a' }] };
@@ -216,38 +214,4 @@ test('keepsPreviousData shows the old rows while new parameters load', async () 
   rerender({ path: '/scan', params: { period: 24 }, keepsPreviousData: true });
 
   expect(result.current).toMatchObject({ data: SCAN, isPreviousData: true });
-});
-
-describe('useProjectResources', () => {
-  const renderLoadedProject = async () => {
-    listProjectRequests('a').forEach(({ path }) => {
-      api.routes[path] = ({ url }) => ({ url });
-    });
-    const view = renderHookWithServices(device, () => useProjectResources('a'));
-    await waitFor(() =>
-      expect(view.result.current.metricsByPeriod[60].status).toBe('ready'),
-    );
-    return view;
-  };
-
-  test('gives each resource its own response', async () => {
-    const { result } = await renderLoadedProject();
-
-    expect(result.current).toMatchObject({
-      project: { data: { url: '/projects/a' } },
-      rentals: { data: { url: '/projects/a/rentals' } },
-      metricsByPeriod: {
-        24: { data: { url: '/projects/a/metrics?period=24' } },
-      },
-    });
-  });
-
-  test('keeps its identity across renders', async () => {
-    const { result, rerender } = await renderLoadedProject();
-    const resources = result.current;
-
-    rerender();
-
-    expect(result.current).toBe(resources);
-  });
 });

@@ -1,11 +1,14 @@
-import { useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
 import { PERIOD_MONTHS_OPTIONS } from '../constants/limits';
+import { buildProjectPageQueryOptions } from '../services/marketQueries';
 import {
   PROJECT_RESOURCE_NAMES,
   listProjectRequests,
 } from '../services/projectRequests';
-import { useMarketQueries } from './useMarketQuery';
+import { useQueryResults } from './useMarketQuery';
+import { useServices } from './useServices';
 
 /** @typedef {import('../services/apiTypes').components['schemas']} Schemas */
 /** @import { QueryResult } from './useMarketQuery' */
@@ -28,7 +31,26 @@ const keyResults = (keys, results) =>
  * }}
  */
 export const useProjectResources = projectId => {
-  const results = useMarketQueries(listProjectRequests(projectId));
+  const { marketData, queryClient } = useServices();
+  const { data, isError, isFetching, refetch } = useQuery(
+    buildProjectPageQueryOptions(marketData, projectId),
+    queryClient,
+  );
+  // A screen can retry several resources at once, which share one reload.
+  const joinRefetch = useCallback(
+    () => refetch({ cancelRefetch: false }),
+    [refetch],
+  );
+  const results = useQueryResults(
+    listProjectRequests(projectId).map((_, index) => ({
+      data: data?.[index],
+      isEnabled: true,
+      isError,
+      isFetching,
+      isPlaceholderData: false,
+      refetch: joinRefetch,
+    })),
+  );
   return useMemo(
     () => ({
       ...keyResults(PROJECT_RESOURCE_NAMES, results),

@@ -1,5 +1,9 @@
 import { parseJsonObject } from './parseJsonObject';
-import { isProjectPath } from './projectRequests';
+import {
+  isProjectPageRequest,
+  isProjectPath,
+  listProjectRequests,
+} from './projectRequests';
 import { RequestError } from './RequestError';
 import { buildRequestUrl, parseRequestParams } from './requestUrl';
 
@@ -26,6 +30,9 @@ export const classifyFailure = error => {
   return error.status === 404 ? 'notFound' : 'rejected';
 };
 
+const hasTransientFailure = ({ failure }) =>
+  failure === 'connection' || failure === 'server';
+
 export const createMarketData = ({ httpClient, responseCache, clock }) => {
   const readCopy = async (key, previous) => {
     const entry = await responseCache.readEntry(key);
@@ -39,25 +46,47 @@ export const createMarketData = ({ httpClient, responseCache, clock }) => {
     return data && { ...entry, data };
   };
 
-  const fetchSnapshot = async ({ request, key, copy, current, signal }) => {
-    const response = await httpClient.readPublicResource({
-      ...request,
-      etag: copy?.etag,
-      signal,
-    });
-    const fetchedAt = new Date(clock.getTime()).toISOString();
+  /** Reads `copy` from the cache. `current` is what to show until the server answers. */
+  const readResource = async (request, previous) => {
+    const key = buildRequestUrl(request);
+    const copy = await readCopy(key, previous);
+    return { request, key, copy, current: previous?.data ? previous : copy };
+  };
 
-    // Cache writes never reject and are not awaited, so that a slow or full
-    // disk does not hold back the response.
-    if (response.status === 304) {
-      responseCache.renewEntry({ key, fetchedAt });
-      return { ...copy, fetchedAt };
+  const fetchSnapshot = async ({ request, copy, current }, signal) => {
+    try {
+      const { status, etag, text, body } = await httpClient.readPublicResource({
+        ...request,
+        etag: copy?.etag,
+        signal,
+      });
+      const fetchedAt = new Date(clock.getTime()).toISOString();
+      if (status === 304) {
+        return { ...copy, fetchedAt };
+      }
+      const data = text === current?.payload ? current.data : body;
+      return { data, payload: text, etag, fetchedAt };
+    } catch (error) {
+      return { failure: classifyFailure(error) };
     }
-    const entry = { payload: response.text, etag: response.etag, fetchedAt };
-    const isProject = isProjectPath(request.path);
-    responseCache.writeEntry({ ...entry, key, isProject });
-    const isUnchanged = entry.payload === current?.payload;
-    return { ...entry, data: isUnchanged ? current.data : response.body };
+  };
+
+  // Cache writes never reject and are not awaited, so that a slow or full
+  // disk does not hold back the response.
+  const storeSnapshot = ({ request, key, copy }, snapshot) => {
+    const { payload, etag, fetchedAt, failure } = snapshot;
+    if (failure === 'notFound') {
+      responseCache.removeEntry(key);
+    }
+    if (failure) {
+      return;
+    }
+    if (payload === copy?.payload && etag === copy.etag) {
+      responseCache.renewEntry({ key, fetchedAt });
+    } else {
+      const isProject = isProjectPath(request.path);
+      responseCache.writeEntry({ key, payload, etag, fetchedAt, isProject });
+    }
   };
 
   /**
@@ -72,22 +101,74 @@ export const createMarketData = ({ httpClient, responseCache, clock }) => {
    * @returns {Promise<Snapshot>}
    */
   const loadSnapshot = async ({ request, previous, onCopy, signal }) => {
-    const key = buildRequestUrl(request);
-    const copy = await readCopy(key, previous);
-    const current = previous?.data ? previous : copy;
+    const resource = await readResource(request, previous);
+    const { copy, current } = resource;
     if (copy && current === copy && !signal?.aborted) {
       onCopy?.(copy);
     }
 
-    try {
-      return await fetchSnapshot({ request, key, copy, current, signal });
-    } catch (error) {
-      const failure = classifyFailure(error);
-      if (failure === 'notFound') {
-        responseCache.removeEntry(key);
-      }
-      return error.isTransient ? { ...current, failure } : { failure };
+    const snapshot = await fetchSnapshot(resource, signal);
+    // Only loadProjectPage replaces a part of a cached Project page.
+    if (!copy || !isProjectPageRequest(request)) {
+      storeSnapshot(resource, snapshot);
     }
+    return hasTransientFailure(snapshot)
+      ? { ...current, ...snapshot }
+      : snapshot;
+  };
+
+  /**
+   * Loads a Snapshot for each of `listProjectRequests(projectId)`. A cached page is
+   * replaced whole or not at all, so that it never mixes the data of two imports.
+   *
+   * @param {object} options
+   * @param {string} options.projectId
+   * @param {Snapshot[]} [options.previous] The snapshots that are on screen.
+   * @param {(snapshots: (Snapshot|null)[]) => void} [options.onProgress] Receives what to show meanwhile.
+   * @param {AbortSignal} [options.signal]
+   * @returns {Promise<Snapshot[]>}
+   */
+  const loadProjectPage = async ({
+    projectId,
+    previous,
+    onProgress,
+    signal,
+  }) => {
+    const resources = await Promise.all(
+      listProjectRequests(projectId).map((request, index) =>
+        readResource(request, previous?.[index]),
+      ),
+    );
+    const snapshots = resources.map(resource => resource.current);
+    const isFirstVisit = snapshots.every(snapshot => snapshot === null);
+    const reportProgress = () =>
+      !signal?.aborted && onProgress?.([...snapshots]);
+
+    if (isFirstVisit) {
+      return Promise.all(
+        resources.map(async (resource, index) => {
+          snapshots[index] = await fetchSnapshot(resource, signal);
+          storeSnapshot(resource, snapshots[index]);
+          reportProgress();
+          return snapshots[index];
+        }),
+      );
+    }
+
+    reportProgress();
+    const results = await Promise.all(
+      resources.map(resource => fetchSnapshot(resource, signal)),
+    );
+    const failedRefresh = results.find(
+      (result, index) => snapshots[index] && hasTransientFailure(result),
+    );
+    if (failedRefresh) {
+      return snapshots.map(snapshot => ({ ...snapshot, ...failedRefresh }));
+    }
+    resources.forEach((resource, index) =>
+      storeSnapshot(resource, results[index]),
+    );
+    return results;
   };
 
   /** Returns what `loadSnapshot` returns offline, without sending a request. */
@@ -102,5 +183,5 @@ export const createMarketData = ({ httpClient, responseCache, clock }) => {
     return keys.map(parseRequestParams);
   };
 
-  return { loadSnapshot, readSnapshot, listCachedParams };
+  return { loadSnapshot, loadProjectPage, readSnapshot, listCachedParams };
 };

@@ -51,6 +51,19 @@ export const buildMarketQueryOptions = (
   placeholderData: keepsPreviousData ? keepPreviousSnapshot : undefined,
 });
 
+/** The query's data is the array of Snapshots that `loadProjectPage` returns. */
+export const buildProjectPageQueryOptions = (marketData, projectId) => ({
+  queryKey: ['projectPage', projectId],
+  queryFn: ({ client, queryKey, signal }) =>
+    marketData.loadProjectPage({
+      projectId,
+      previous: client.getQueryData(queryKey),
+      onProgress: snapshots =>
+        client.setQueryData(queryKey, snapshots, { updatedAt: 0 }),
+      signal,
+    }),
+});
+
 const STATUS_BY_FAILURE = {
   connection: 'needsConnection',
   notFound: 'notFound',

@@ -8,8 +8,7 @@ export const createOfflineStorage = ({
   recentProjects,
   queryClient,
 }) => {
-  const saveRequest = async (request, signal) => {
-    const { failure } = await marketData.loadSnapshot({ request, signal });
+  const assertCached = async (request, { failure }) => {
     // A project that no longer exists has nothing to save.
     if (failure === 'notFound') {
       return;
@@ -20,14 +19,23 @@ export const createOfflineStorage = ({
     }
   };
 
-  const saveRequests = (requests, signal) =>
-    Promise.all(requests.map(request => saveRequest(request, signal)));
+  const saveRequest = async (request, signal) =>
+    assertCached(request, await marketData.loadSnapshot({ request, signal }));
+
+  const saveProjectPage = async (projectId, signal) => {
+    const snapshots = await marketData.loadProjectPage({ projectId, signal });
+    await Promise.all(
+      listProjectRequests(projectId).map((request, index) =>
+        assertCached(request, snapshots[index]),
+      ),
+    );
+  };
 
   return {
     getSizeBytes: responseCache.getSizeBytes,
 
     /** Removes all market data. User data is in another file and stays. */
-    clearCache: async () => {
+    clearMarketData: async () => {
       await cacheDatabase.clear();
       recentProjects.store.setState({ projects: [] });
       queryClient.removeQueries({ type: 'inactive' });
@@ -43,9 +51,13 @@ export const createOfflineStorage = ({
       onProgress,
       signal,
     }) => {
-      await saveRequests([{ path: '/dataset' }, ...extraRequests], signal);
+      await Promise.all(
+        [{ path: '/dataset' }, ...extraRequests].map(request =>
+          saveRequest(request, signal),
+        ),
+      );
       for (const [index, projectId] of projectIds.entries()) {
-        await saveRequests(listProjectRequests(projectId), signal);
+        await saveProjectPage(projectId, signal);
         onProgress?.(index + 1);
       }
     },

@@ -31,7 +31,7 @@ describe('user data is intact', () => {
   };
 
   test.each([
-    ['Clear', device => device.services.offlineStorage.clearCache()],
+    ['Clear', device => device.services.offlineStorage.clearMarketData()],
     ['eviction', overflowCache],
     ['a corrupt cache file', corruptCache],
   ])('after %s', async (_, removeCachedData) => {
@@ -66,7 +66,7 @@ test('Clear empties the size and the recent projects', async () => {
   await loadSnapshot(device, { path: '/scan' });
   await recentProjects.recordVisit({ id: 'marigold' });
 
-  await offlineStorage.clearCache();
+  await offlineStorage.clearMarketData();
 
   expect(await offlineStorage.getSizeBytes()).toBe(0);
   expect(recentProjects.store.getState().projects).toEqual([]);

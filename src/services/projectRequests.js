@@ -1,4 +1,5 @@
 import { PERIOD_MONTHS_OPTIONS } from '../constants/limits';
+import { buildRequestUrl } from './requestUrl';
 
 /** The resources of a Project page, in the order of `listProjectRequests`. */
 export const PROJECT_RESOURCE_NAMES = [
@@ -27,4 +28,14 @@ export const listProjectRequests = projectId => {
       params: { period },
     })),
   ];
+};
+
+export const isProjectPageRequest = request => {
+  const encodedId = request.path.match(/^\/projects\/([^/]+)/)?.[1];
+  return (
+    encodedId !== undefined &&
+    listProjectRequests(decodeURIComponent(encodedId))
+      .map(buildRequestUrl)
+      .includes(buildRequestUrl(request))
+  );
 };

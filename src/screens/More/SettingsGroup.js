@@ -80,7 +80,7 @@ export const SettingsGroup = () => {
           message="Pages you have viewed will need a connection to open again. Your portfolios, saved filters and reports are kept."
           confirmLabel="Clear cache"
           successMessage="Cache cleared"
-          action={() => offlineStorage.clearCache().then(loadCacheSize)}
+          action={() => offlineStorage.clearMarketData().then(loadCacheSize)}
           onClose={() => setIsClearDialogOpen(false)}
         />
       )}
