@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import { createServices } from '../services/createServices';
+import { createTaskQueue } from '../storage/taskQueue';
+
+// A database opens only once, so a start waits for the previous stop. Android
+// remounts the app at once when it recreates the activity, as for a new font size.
+const enqueueLifecycleTask = createTaskQueue();
 
 /** Creates the services from `adapters`, and stops them on unmount. */
 export const useStartup = adapters => {
@@ -8,7 +13,7 @@ export const useStartup = adapters => {
   const [result, setResult] = useState({});
 
   useEffect(() => {
-    const creation = createServices(adapters).then(
+    const creation = enqueueLifecycleTask(() => createServices(adapters)).then(
       services => {
         setResult({ services });
         return services;
@@ -19,7 +24,7 @@ export const useStartup = adapters => {
       },
     );
     return () => {
-      creation.then(services => services?.stop());
+      enqueueLifecycleTask(() => creation.then(services => services?.stop()));
     };
   }, [adapters, attemptCount]);
 

@@ -77,3 +77,40 @@ test('runs the next statement after one fails', async () => {
     'fulfilled',
   ]);
 });
+
+describe('with a connection that is already open', () => {
+  const ALREADY_OPEN = 'Database user.sqlite is already open.';
+
+  const createLibrary = message => {
+    let isOpen = true;
+    return {
+      open: () => {
+        if (isOpen) {
+          throw new Error(message);
+        }
+        return {};
+      },
+      native: {
+        close: () => {
+          isOpen = false;
+        },
+      },
+    };
+  };
+
+  test('replaces the one that a JavaScript reload left', async () => {
+    const library = createLibrary(
+      `[NativeNitroSQLiteException][DatabaseCannotBeOpened] ${ALREADY_OPEN}`,
+    );
+
+    const database = await createDatabaseAdapter(library).open('user.sqlite');
+
+    expect(database).toHaveProperty('execute');
+  });
+
+  test('rejects when it is in use', async () => {
+    const adapter = createDatabaseAdapter(createLibrary(ALREADY_OPEN));
+
+    await expect(adapter.open('user.sqlite')).rejects.toThrow(ALREADY_OPEN);
+  });
+});

@@ -1,6 +1,6 @@
+import { createTaskQueue } from '../storage/taskQueue';
 import { createDeviceError } from './deviceError';
 import { convertWriteError, removeIfPresent } from './fileSystem';
-import { createOperationQueue } from './operationQueue';
 import { assertFileName } from './reportFileName';
 import { embedReportFonts } from './reportFonts';
 import { applyTimeout } from './timeout';
@@ -25,7 +25,7 @@ export const createPdfAdapter = ({
   reportDirectory,
 }) => {
   // The library holds one conversion at a time.
-  const enqueue = createOperationQueue();
+  const enqueue = createTaskQueue();
 
   const readFontBase64 = fontFileName =>
     fs.readFile(
