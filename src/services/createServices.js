@@ -76,9 +76,11 @@ export const createServices = async (adapters, { maxCacheBytes } = {}) => {
 
   const connection = {
     apiBaseUrl: adapters.apiBaseUrl,
-    getToken: () => credentialsStore.getState().credentials?.token ?? null,
+    getBearerToken: () =>
+      credentialsStore.getState().credentials?.token ?? null,
     isConnected: () => connectivity.getState().isConnected,
-    onUnauthorized: token => userServices.session.handleRejectedToken(token),
+    onUnauthorized: rejection =>
+      userServices.session.handleRejectedToken(rejection),
   };
   const httpClient = createHttpClient({
     ...connection,

@@ -19,15 +19,15 @@ const isApiResponse = ({ status, text, body }) =>
  * @param {string} options.apiBaseUrl
  * @param {Function} [options.transport] An axios adapter; the platform's by default.
  * @param {object} options.serverClock Receives the time of each response.
- * @param {() => string|null} options.getToken
+ * @param {() => string|null} options.getBearerToken
  * @param {() => boolean} options.isConnected
- * @param {(token: string) => Promise<void>} options.onUnauthorized Receives the rejected token.
+ * @param {(rejection: {token: string, isAccountDeleted: boolean}) => Promise<void>} options.onUnauthorized
  */
 export const createHttpClient = ({
   apiBaseUrl,
   transport,
   serverClock,
-  getToken,
+  getBearerToken,
   isConnected,
   onUnauthorized,
 }) => {
@@ -51,7 +51,7 @@ export const createHttpClient = ({
     body: requestBody,
     etag,
     signal,
-    token = getToken(),
+    token = getBearerToken(),
     isCacheable = false,
   }) => {
     const description = `${method} ${path}`;
@@ -91,7 +91,8 @@ export const createHttpClient = ({
       serverClock.recordServerTime({ serverTime, sentAt });
     }
     if (status === 401 && token) {
-      await onUnauthorized(token);
+      const isAccountDeleted = body.code === 'account_deleted';
+      await onUnauthorized({ token, isAccountDeleted });
     }
     if (status >= 400) {
       const message = `${description}: status ${status}`;

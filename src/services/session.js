@@ -6,6 +6,11 @@ import {
 import { GUEST_OWNER_ID } from '../storage/userDatabase';
 import { signInFormSchema } from './userDataSchemas';
 
+const SIGNED_OUT_MESSAGE =
+  "You've been signed out. Sign in again to see your portfolios.";
+const ACCOUNT_DELETED_MESSAGE =
+  'Your account was deleted, so its portfolios, filters and reports were removed from this device.';
+
 const buildUser = credentials =>
   credentials && { id: credentials.userId, email: credentials.email };
 
@@ -26,6 +31,12 @@ export const createSession = ({
 
   // An invalid token that stays in the keychain is rejected again at the next start.
   const dropInvalidCredentials = () => enterGuestMode().catch(() => {});
+
+  const eraseAccount = async userId => {
+    await dropInvalidCredentials();
+    await reports.removeOwnerFiles(userId);
+    await userData.runWrite(database => deleteOwnerRows(database, userId));
+  };
 
   const sendAuthRequest = async (path, body) =>
     (await httpClient.sendRequest({ method: 'POST', path, body, token: null }))
@@ -104,8 +115,12 @@ export const createSession = ({
       isDeletingAccount = true;
       try {
         await httpClient.sendRequest({ method: 'DELETE', path: '/account' });
-        await dropInvalidCredentials();
+        await eraseAccount(userId);
       } catch (error) {
+        // An earlier request succeeded, and handleRejectedToken has erased the data.
+        if (error.body?.code === 'account_deleted') {
+          return;
+        }
         if (error.status === 401) {
           enqueueToast(
             "Your account wasn't deleted, because you were signed out. Sign in and try again.",
@@ -116,22 +131,27 @@ export const createSession = ({
       } finally {
         isDeletingAccount = false;
       }
-      await reports.removeOwnerFiles(userId);
-      await userData.runWrite(database => deleteOwnerRows(database, userId));
     },
 
-    /** Enters guest mode if the server rejected the current token. Never rejects. */
-    handleRejectedToken: async token => {
-      if (token !== getCredentials()?.token) {
+    /**
+     * Enters guest mode if `token` is the current one, and erases the rows and
+     * files of a deleted account. Never rejects.
+     */
+    handleRejectedToken: async ({ token, isAccountDeleted }) => {
+      const credentials = getCredentials();
+      if (token !== credentials?.token) {
         return;
       }
       if (!isDeletingAccount) {
         enqueueToast(
-          "You've been signed out. Sign in again to see your portfolios.",
+          isAccountDeleted ? ACCOUNT_DELETED_MESSAGE : SIGNED_OUT_MESSAGE,
           'notice',
         );
       }
-      await dropInvalidCredentials();
+      // Rows that cannot be erased stay hidden: no later account has their owner id.
+      await (isAccountDeleted
+        ? eraseAccount(credentials.userId).catch(() => {})
+        : dropInvalidCredentials());
     },
   };
 };

@@ -17,7 +17,7 @@ const OTHER_EMAIL = 'agent@example.com';
 
 let device, api, session;
 
-const getUser = () => device.getUserData().session.user;
+const getSessionUser = () => device.getUserData().session.user;
 const createPortfolio = name =>
   device.services.portfolios.createPortfolio({ name });
 const loadDataset = () =>
@@ -49,7 +49,7 @@ describe('signing in', () => {
       .catch(describeError);
 
     expect(message).toMatch('wrong or has expired');
-    expect(getUser()).toBeNull();
+    expect(getSessionUser()).toBeNull();
   });
 
   test('too often says how long to wait', async () => {
@@ -64,7 +64,7 @@ describe('signing in', () => {
     await device.signIn();
     await device.restart();
 
-    expect(getUser().email).toBe(TEST_EMAIL);
+    expect(getSessionUser().email).toBe(TEST_EMAIL);
   });
 
   test('does not outlast a reinstall, though the keychain does', async () => {
@@ -73,7 +73,7 @@ describe('signing in', () => {
     await device.adapters.database.remove(USER_DATABASE_NAME);
     await device.start();
 
-    expect(getUser()).toBeNull();
+    expect(getSessionUser()).toBeNull();
     expect(await device.adapters.tokenStorage.readToken()).toBeNull();
   });
 });
@@ -87,7 +87,7 @@ describe('a 401', () => {
     const { data } = await loadDataset();
 
     expect(data).toEqual({ count: 1 });
-    expect(getUser()).toBeNull();
+    expect(getSessionUser()).toBeNull();
   });
 
   test('hides the queue until the same user signs in again', async () => {
@@ -115,7 +115,7 @@ describe('a 401', () => {
   ])('from %s is ignored', async (_, sendRequest) => {
     await Promise.allSettled([sendRequest()]);
 
-    expect(getUser().email).toBe(TEST_EMAIL);
+    expect(getSessionUser().email).toBe(TEST_EMAIL);
   });
 
   test('for a superseded token is ignored', async () => {
@@ -129,7 +129,7 @@ describe('a 401', () => {
     response.release();
     await read;
 
-    expect(getUser().email).toBe(TEST_EMAIL);
+    expect(getSessionUser().email).toBe(TEST_EMAIL);
   });
 });
 
@@ -141,7 +141,7 @@ describe('signing out', () => {
 
     await session.signOut().then(flushTasks);
 
-    expect(api.accounts.getUser(token)).toBeUndefined();
+    expect(api.accounts.findTokenUser(token)).toBeUndefined();
   });
 
   test('keeps queued writes for the next sign-in', async () => {
@@ -194,21 +194,71 @@ describe('on a shared tablet', () => {
 });
 
 describe('deleting the account', () => {
-  test("removes its rows and files, and keeps the guest's", async () => {
-    await createPortfolio('Guest');
+  const deleteOnOtherDevice = async () => {
+    const otherDevice = await createTestDevice({ api });
+    await otherDevice.signIn();
+    await otherDevice.services.session.deleteAccount();
+  };
+
+  describe.each([
+    ['on this device', () => session.deleteAccount()],
+    [
+      'elsewhere, as a request reports,',
+      () => deleteOnOtherDevice().then(loadDataset),
+    ],
+    [
+      'elsewhere, as the socket reports,',
+      () => deleteOnOtherDevice().then(() => api.closeSockets(4410)),
+    ],
+  ])('%s', (_, deleteAccount) => {
+    let report;
+
+    beforeEach(async () => {
+      await createPortfolio('Guest');
+      await device.signIn();
+      report = await createEveryKind(device, 'Private');
+      await device.sync();
+    });
+
+    test('removes its PDF files', async () => {
+      await deleteAccount().then(flushTasks);
+
+      expect(await device.adapters.files.hasFile(report.fileName)).toBe(false);
+    });
+
+    test("leaves only the guest's rows", async () => {
+      await deleteAccount().then(flushTasks);
+
+      await device.stop();
+      const database = await device.adapters.database.open(USER_DATABASE_NAME);
+      const owners = await database.execute(
+        `SELECT owner_id FROM records UNION SELECT owner_id FROM write_queue
+         UNION SELECT owner_id FROM reports UNION SELECT owner_id FROM prepared_by`,
+      );
+      expect(owners).toEqual([{ owner_id: 'guest' }]);
+    });
+  });
+
+  test('elsewhere tells the user why they are signed out', async () => {
     await device.signIn();
-    const { fileName } = await createEveryKind(device, 'Private');
 
-    await session.deleteAccount();
+    await deleteOnOtherDevice().then(loadDataset);
 
-    expect(await device.adapters.files.hasFile(fileName)).toBe(false);
-    await device.stop();
-    const database = await device.adapters.database.open(USER_DATABASE_NAME);
-    const owners = await database.execute(
-      `SELECT owner_id FROM records UNION SELECT owner_id FROM write_queue
-       UNION SELECT owner_id FROM reports UNION SELECT owner_id FROM prepared_by`,
-    );
-    expect(owners).toEqual([{ owner_id: 'guest' }]);
+    expect(device.listToastMessages()).toEqual([
+      expect.stringContaining('account was deleted'),
+    ]);
+  });
+
+  test('succeeds when repeated after a lost response', async () => {
+    await device.signIn();
+    api.intercept = (request, respond) => {
+      api.clearIntercept();
+      respond();
+      throw new Error('Network Error');
+    };
+    await Promise.allSettled([session.deleteAccount()]);
+
+    await expect(session.deleteAccount()).resolves.toBeUndefined();
   });
 
   test('with an expired token says that nothing was deleted', async () => {

@@ -66,7 +66,7 @@ const buildState = (user, { rows, reports, preparedBy }) => ({
 export const createUserData = database => {
   const enqueueTask = createTaskQueue();
   const store = createStore(() => buildState(null, NO_ROWS));
-  const getUser = () => store.getState().session.user;
+  const getSessionUser = () => store.getState().session.user;
 
   const publishRows = (user, ownerRows) =>
     store.setState(
@@ -80,7 +80,7 @@ export const createUserData = database => {
   return {
     store,
 
-    getOwnerId: () => getUserOwnerId(getUser()),
+    getOwnerId: () => getUserOwnerId(getSessionUser()),
 
     /** Shows the rows of `user`, or the guest's when null. */
     switchUser: user =>
@@ -98,7 +98,7 @@ export const createUserData = database => {
     runWrite: operation =>
       enqueueTask(async () => {
         const result = await operation(database);
-        await loadRows(getUser());
+        await loadRows(getSessionUser());
         return result;
       }),
 

@@ -2,6 +2,15 @@ import { parseJsonObject } from '../services/parseJsonObject';
 import { computeBackoffMs } from './backoff';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const ACCOUNT_DELETED_CLOSE_CODE = 4410;
+
+const closeSocket = socket => {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // Android ignores `close` during the handshake, and the socket opens anyway.
+  socket.onopen = () => socket.close();
+  socket.close();
+};
 
 /**
  * Keeps one WebSocket to `/events` open while the device is connected, as the
@@ -10,7 +19,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 export const createEventStream = ({
   apiBaseUrl,
   openSocket = url => new WebSocket(url),
-  getToken,
+  getBearerToken,
   isConnected,
   onDatasetChanged,
   onUserDataChanged,
@@ -38,8 +47,7 @@ export const createEventStream = ({
   const disconnect = () => {
     clearTimeout(reconnectTimer);
     if (socket) {
-      Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
-      socket.close();
+      closeSocket(socket);
       socket = null;
     }
   };
@@ -50,7 +58,7 @@ export const createEventStream = ({
     if (!isConnected()) {
       return;
     }
-    const token = getToken();
+    const token = getBearerToken();
     socket = openSocket(url);
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => handleEvent(parseJsonObject(data)?.type);
@@ -58,8 +66,9 @@ export const createEventStream = ({
       socket = null;
       failureCount += 1;
       reconnectTimer = setTimeout(reconnect, computeBackoffMs(failureCount));
-      if (code === UNAUTHORIZED_CLOSE_CODE) {
-        onUnauthorized(token);
+      const isAccountDeleted = code === ACCOUNT_DELETED_CLOSE_CODE;
+      if (isAccountDeleted || code === UNAUTHORIZED_CLOSE_CODE) {
+        onUnauthorized({ token, isAccountDeleted });
       }
     };
   };

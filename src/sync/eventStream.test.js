@@ -52,6 +52,22 @@ test('close code 4401 enters guest mode', async () => {
   expect(device.getUserData().session.user).toBeNull();
 });
 
+test('a replaced socket that opens late is closed again', async () => {
+  const sockets = [];
+  const openSocket = () => {
+    sockets.push({ close: jest.fn() });
+    return sockets.at(-1);
+  };
+  const { enterForeground } = await createTestDevice({
+    overrideAdapters: () => ({ openSocket }),
+  });
+  enterForeground();
+
+  sockets[0].onopen?.();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(2);
+});
+
 test('stopping the services leaves no socket or timer', async () => {
   await device.stop();
 

@@ -86,6 +86,9 @@ export const createFakeAccounts = ({ getTime, onUserDataChanged }) => {
     const { path, token, body } = request;
     const user = usersByToken.get(token);
     const isRecordPath = RECORD_PATH_PATTERN.test(path);
+    if (user?.isDeleted) {
+      return buildErrorResponse(401, 'account_deleted');
+    }
     if (!user && (token || isRecordPath)) {
       return buildErrorResponse(401, 'unauthorized');
     }
@@ -98,7 +101,7 @@ export const createFakeAccounts = ({ getTime, onUserDataChanged }) => {
         usersByToken.delete(token);
         return { status: 204 };
       case '/account':
-        revokeTokens(user.email);
+        user.isDeleted = true;
         usersByEmail.delete(user.email);
         return { status: 204 };
       default:
@@ -111,6 +114,6 @@ export const createFakeAccounts = ({ getTime, onUserDataChanged }) => {
     listRecords,
     revokeTokens,
     getCode: email => codesByEmail.get(email),
-    getUser: token => usersByToken.get(token),
+    findTokenUser: token => usersByToken.get(token),
   };
 };

@@ -84,7 +84,7 @@ export const createFakeApi = ({ routes = {}, getTime = Date.now } = {}) => {
       url,
       close: () => sockets.delete(socket),
       send: message => {
-        socket.user = accounts.getUser(JSON.parse(message).token);
+        socket.user = accounts.findTokenUser(JSON.parse(message).token);
         sockets.add(socket);
         socket.onmessage({ data: JSON.stringify({ type: 'ready' }) });
       },

@@ -37,10 +37,13 @@ class SignInCode(Base):
 
 
 class AccessToken(Base):
-    """A token is valid only while its row exists. `id` is the JWT's `jti` claim."""
+    """A token is valid only while its row exists and has a user. `id` is the JWT's `jti` claim."""
 
     __tablename__ = "access_tokens"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # NULL once the account is deleted, which tells the token's device to erase the account's data.
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))

@@ -24,7 +24,7 @@ def upsert_user(session: Session, *, email: str) -> UUID:
 
 
 def delete_user(session: Session, *, user_id: UUID) -> None:
-    """Delete the user. Foreign keys cascade to tokens, portfolios and filters."""
+    """Delete the user. Foreign keys delete the portfolios and filters, and detach the tokens."""
     session.execute(delete(User).where(User.id == user_id))
     publish_event(session, event_type="tokenRevoked", user_id=user_id)
 

@@ -17,7 +17,14 @@ TOKEN_LIFETIME = timedelta(days=90)
 ALGORITHM = "HS256"
 
 # Built once, because every authenticated request runs it.
-TOKEN_QUERY = select(AccessToken.id).where(AccessToken.id == bindparam("token_id"))
+TOKEN_QUERY = select(AccessToken.user_id).where(AccessToken.id == bindparam("token_id"))
+
+
+class AccountDeletedError(UnauthorizedError):
+    code = "account_deleted"
+
+    def __init__(self) -> None:
+        super().__init__("The token's account has been deleted")
 
 
 @dataclass(frozen=True)
@@ -58,8 +65,11 @@ def decode_token(token: str, *, secret: SecretStr) -> TokenClaims:
 
 
 def check_token_not_revoked(session: Session, *, claims: TokenClaims) -> None:
-    if session.connection().scalar(TOKEN_QUERY, {"token_id": claims.token_id}) is None:
+    row = session.connection().execute(TOKEN_QUERY, {"token_id": claims.token_id}).first()
+    if row is None:
         raise UnauthorizedError("The token has been revoked")
+    if row.user_id is None:
+        raise AccountDeletedError()
 
 
 def revoke_token(session: Session, *, claims: TokenClaims) -> None:

@@ -9,13 +9,14 @@ import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, Field, ValidationError
 
-from storeyline.accounts.tokens import check_token_not_revoked, decode_token
+from storeyline.accounts.tokens import AccountDeletedError, check_token_not_revoked, decode_token
 from storeyline.database import UNAVAILABILITY_ERRORS, run_in_transaction
 from storeyline.errors import InvalidParameterError, UnauthorizedError
 from storeyline.events.hub import Subscription
 from storeyline.settings import ApiSettings, AppSettings
 
 UNAUTHORIZED_CLOSE_CODE = 4401
+ACCOUNT_DELETED_CLOSE_CODE = 4410
 MAX_TOKEN_LENGTH = 4096
 
 router = APIRouter()
@@ -34,6 +35,8 @@ async def stream_events(websocket: WebSocket, settings: AppSettings) -> None:
             async with anyio.create_task_group() as tasks:
                 tasks.start_soon(send_messages, websocket, subscription)
                 await receive_messages(websocket, subscription, settings)
+    except* AccountDeletedError:
+        close_code = ACCOUNT_DELETED_CLOSE_CODE
     except* UnauthorizedError:
         close_code = UNAUTHORIZED_CLOSE_CODE
     except* (InvalidParameterError, ValidationError):

@@ -10,7 +10,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from storeyline.accounts.models import User
-from storeyline.errors import InvalidParameterError, UnauthorizedError
+from storeyline.accounts.tokens import AccountDeletedError
+from storeyline.errors import InvalidParameterError
 from storeyline.events.service import publish_event
 from storeyline.sync.models import CollectionName, SyncedRecord
 from storeyline.sync.schemas import LiveRecord, RecordList, RecordVersion, RecordWrite, Tombstone
@@ -93,7 +94,7 @@ def write_record(
 def lock_owner(session: Session, *, owner_id: UUID) -> None:
     """Serialise the owner's writes with each other and with the account's deletion."""
     if session.scalar(select(User.id).where(User.id == owner_id).with_for_update()) is None:
-        raise UnauthorizedError("The account has been deleted")
+        raise AccountDeletedError()
 
 
 def upsert_if_later(

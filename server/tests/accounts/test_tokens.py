@@ -73,6 +73,19 @@ def test_account_deletion_revokes_every_token(client, mailbox, auth_headers):
     assert client.get("/portfolios", headers=other_device_headers).status_code == 401
 
 
+def test_token_of_a_deleted_account_reports_the_deletion(client, mailbox, auth_headers):
+    client.delete("/account", headers=sign_in(client, mailbox))
+
+    assert client.get("/health", headers=auth_headers).json()["code"] == "account_deleted"
+
+
+def test_token_unknown_to_the_database_does_not_report_a_deletion(client, settings, auth_headers):
+    secret = settings.jwt_secret.get_secret_value()
+    headers = resign_token(auth_headers, secret, jti=str(uuid4()), sub=str(uuid4()))
+
+    assert client.get("/health", headers=headers).json()["code"] == "unauthorized"
+
+
 def test_account_deletion_removes_only_its_own_data(client, mailbox, session, auth_headers):
     for headers in (auth_headers, sign_in(client, mailbox, "bob@example.com")):
         client.put(f"/portfolios/{uuid4()}", json=build_portfolio(), headers=headers)

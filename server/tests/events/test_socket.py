@@ -103,12 +103,15 @@ def test_revoked_token_cannot_subscribe(client, auth_headers):
         assert receive_close_code(socket) == 4401
 
 
-@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out"), ("DELETE", "/account")])
-def test_revocation_closes_an_open_socket(client, auth_headers, method, path):
+@pytest.mark.parametrize(
+    ("method", "path", "close_code"),
+    [("POST", "/auth/sign-out", 4401), ("DELETE", "/account", 4410)],
+)
+def test_revocation_closes_an_open_socket(client, auth_headers, method, path, close_code):
     with open_socket(client, auth_headers) as socket:
         client.request(method, path, headers=auth_headers)
 
-        assert receive_close_code(socket) == 4401
+        assert receive_close_code(socket) == close_code
 
 
 def test_sign_out_leaves_the_other_devices_socket_open(client, mailbox, auth_headers):

@@ -6,7 +6,7 @@ export const DeleteAccountDialog = ({ email, onClose }) => {
   return (
     <ConfirmActionDialog
       title="Delete your account?"
-      message={`This deletes ${email} with its portfolios and saved filters, and its reports on this device. It can't be undone.`}
+      message={`This deletes ${email} with its portfolios and saved filters, and its reports on every device that is signed in. It can't be undone.`}
       confirmLabel="Delete account"
       successMessage="Account deleted"
       action={session.deleteAccount}
