@@ -124,7 +124,10 @@ const renderBody = ({ rows: allRows, measureKeys }, period, unit) => {
   const isLikeForLike = key => LIKE_FOR_LIKE_KEYS.includes(key);
   return [
     hasSeveralRows &&
-      renderSection({}, renderTiles(listHighlightTiles(rows, unit))),
+      renderSection(
+        {},
+        renderTiles(listHighlightTiles({ keys: measureKeys, rows, unit })),
+      ),
     renderMeasureTable({
       title: 'Side by side',
       subtitle: formatPeriod(period),

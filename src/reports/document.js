@@ -9,7 +9,7 @@ import { html } from './html';
 import { renderPill } from './parts/figures';
 import { renderHeading } from './parts/layout';
 import { REPORT_KINDS } from './reportKinds';
-import { STYLE_SHEET } from './styleSheet';
+import { SAMPLE_PAGE_RULES, STYLE_SHEET } from './styleSheet';
 
 const renderBanner = (
   report,
@@ -103,7 +103,7 @@ export const renderDocument = (report, details) => {
         <meta charset="utf-8" />
         <title>${report.title}</title>
         <style>
-          ${STYLE_SHEET}
+          ${[STYLE_SHEET, provenance.isSample && SAMPLE_PAGE_RULES]}
         </style>
       </head>
       <body>

@@ -1,4 +1,7 @@
+import { least } from 'd3-array';
+
 import { formatPeriod } from '../domain/dates';
+import { formatDistance } from '../domain/format';
 import { joinParts } from '../domain/labels';
 import { hasDeals } from '../domain/rankings/columns';
 import { listActiveFilters } from '../domain/rankings/criteria';
@@ -34,7 +37,7 @@ import {
   renderTwoLineCell,
 } from './parts/table';
 
-const THREE_LINE_GROUP_SIZE = 18;
+const THREE_LINE_GROUP_SIZE = 17;
 
 const HIGHLIGHTS_HEADING = {
   title: 'At a glance',
@@ -57,13 +60,13 @@ const PROJECT_COLUMN = {
 
 const buildDealColumn = unit => ({
   title: 'Completed sale',
-  widthPct: 37,
+  widthPct: 31,
   renderCell: ({ deal }) => {
     const { title, detail } = describeDeal(deal, unit);
     const tags = listDealTags(deal).map(
       tag => html` ${renderPill(tag.label, tag.tone)}`,
     );
-    return renderTwoLineCell([title, tags], detail);
+    return [renderTwoLineCell(title, detail), tags];
   },
 });
 
@@ -84,9 +87,10 @@ const renderRankingTable = ({ ranking, columnKeys }, unit) =>
     ],
     rows: ranking.items,
     firstGroupSize: FIRST_PROJECT_GROUP_SIZE,
-    groupSize: ranking.items[0].matchingSales
-      ? THREE_LINE_GROUP_SIZE
-      : undefined,
+    groupSize:
+      hasDeals(ranking) || ranking.items[0].matchingSales
+        ? THREE_LINE_GROUP_SIZE
+        : undefined,
   });
 
 /** One definition for each deal tag and approximate distance among `rows`. */
@@ -105,7 +109,7 @@ const listTagDefinitions = rows => {
   ];
 };
 
-const buildRankingFields = ({ ranking, columnKeys }, criteria, unit) => ({
+const buildRankingFields = ({ ranking, columnKeys, criteria }, unit) => ({
   summary: `${describeRowCount(ranking)}, as ranked on screen`,
   tags: [
     formatPeriod(ranking),
@@ -118,40 +122,50 @@ const buildRankingFields = ({ ranking, columnKeys }, criteria, unit) => ({
   ],
 });
 
-const renderScanOverview = ({ ranking, point, radiusKm }, unit) => html`
+const renderScanOverview = (
+  { ranking, columnKeys, point, radiusKm },
+  unit,
+) => html`
   <div class="block row overview">
     <div class="plot">
       ${renderScanPlot({ point, radiusKm, rows: ranking.items })}
     </div>
     <div>
       ${renderHeading(HIGHLIGHTS_HEADING)}
-      ${splitIntoGroups(listHighlightTiles(ranking.items, unit), 2).map(renderTiles)}
+      ${splitIntoGroups(listHighlightTiles({ keys: columnKeys, rows: ranking.items, unit }), 2).map(renderTiles)}
     </div>
   </div>
 `;
 
-export const buildScanReport = (content, unit) => {
-  const { point, radiusKm, criteria } = content;
-  // "Current location" would mean nothing to the reader of a PDF.
-  const isDevice = point.kind === 'device';
+/** "Current location" would mean nothing to a reader, so that point is given by its nearest project. */
+const describeScanArea = ({ ranking, point, radiusKm }) => {
+  if (point.kind !== 'device') {
+    return {
+      title: `Within ${formatRadius(radiusKm)} of ${point.name}`,
+      subtitle: joinParts([describePlace(point), describeApproximation(point)]),
+    };
+  }
+  const { project, distanceKm } = least(ranking.items, row => row.distanceKm);
   return {
-    ...buildRankingFields(content, criteria, unit),
-    title: `Within ${formatRadius(radiusKm)} of ${isDevice ? `${point.lat}° N, ${point.lng}° E` : point.name}`,
-    subtitle: isDevice
-      ? 'Around the spot where this scan was made'
-      : joinParts([describePlace(point), describeApproximation(point)]),
-    renderBody: () => [
-      renderScanOverview(content, unit),
-      renderRankingTable(content, unit),
-    ],
+    title: `Around ${project.street}`,
+    subtitle: `Within ${formatRadius(radiusKm)} of a point about ${formatDistance(distanceKm)} from ${project.name}`,
   };
 };
 
+export const buildScanReport = (content, unit) => ({
+  ...buildRankingFields(content, unit),
+  ...describeScanArea(content),
+  renderBody: () => [
+    renderScanOverview(content, unit),
+    renderRankingTable(content, unit),
+  ],
+});
+
 export const buildShortlistReport = (content, unit) => {
-  const { preset, criteria } = content;
+  const { preset } = content;
   const { label, description } = getPreset(preset);
   return {
-    ...buildRankingFields(content, criteria, unit),
+    ...buildRankingFields(content, unit),
     title: preset ? label : 'Custom shortlist',
     subtitle: preset
       ? description
@@ -159,7 +173,13 @@ export const buildShortlistReport = (content, unit) => {
     renderBody: () => [
       renderSection(
         HIGHLIGHTS_HEADING,
-        renderTiles(listHighlightTiles(content.ranking.items, unit)),
+        renderTiles(
+          listHighlightTiles({
+            keys: content.columnKeys,
+            rows: content.ranking.items,
+            unit,
+          }),
+        ),
       ),
       renderRankingTable(content, unit),
     ],

@@ -55,7 +55,7 @@ const pageRules = css`
     width: 100%;
   }
   .block {
-    margin-top: 20px;
+    margin-top: 18px;
     break-inside: avoid;
   }
   .continuation {
@@ -154,18 +154,18 @@ const coverRules = css`
     border-top: 1px solid ${palette.hairline};
   }
   .definitions {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 5px 4%;
+    columns: 2;
+    column-gap: 24px;
   }
   .definitions small {
-    width: 48%;
+    padding-bottom: 4px;
+    break-inside: avoid;
   }
   .definitions strong {
     color: ${palette.text};
   }
   footer {
-    margin-top: 12px;
+    margin-top: 8px;
     padding-top: 8px;
     border-top: 1px solid ${palette.divider};
   }
@@ -325,7 +325,7 @@ const tableRules = css`
   }
   th,
   td {
-    padding: 4px 6px;
+    padding: 3.5px 6px;
     line-height: 1.3;
     text-align: left;
   }
@@ -365,6 +365,18 @@ const tableRules = css`
   th.highlighted {
     color: ${palette.action};
     background: ${palette.actionTint};
+  }
+`;
+
+export const SAMPLE_PAGE_RULES = css`
+  @page {
+    @bottom-left {
+      content: 'Sample data';
+      font:
+        600 9px Inter,
+        sans-serif;
+      color: ${palette.notice};
+    }
   }
 `;
 

@@ -30,11 +30,19 @@ const FIGURE_WIDTHS_PCT = {
 
 const UNIT_MIX_MARK = '†';
 
+const MAX_HIGHLIGHT_COUNT = 4;
+
+// In order of importance.
 const HIGHLIGHTS = [
+  { key: 'discount', order: 'desc', label: 'Largest discount' },
+  { key: 'vsEstimate', order: 'asc', label: 'Lowest against estimate' },
+  { key: 'vsDistrict', order: 'asc', label: 'Lowest against district' },
   { key: 'price', order: 'asc', label: 'Lowest median price' },
   { key: 'yield', order: 'desc', label: 'Highest gross yield' },
   { key: 'capitalGain', order: 'desc', label: 'Best capital gain' },
   { key: 'volume', order: 'desc', label: 'Most sales' },
+  { key: 'matchedYield', order: 'desc', label: 'Best like-for-like yield' },
+  { key: 'adjustedGain', order: 'desc', label: 'Best like-for-like gain' },
 ];
 
 const NOT_AVAILABLE_DEFINITION = {
@@ -74,23 +82,25 @@ export const buildFigureColumns = ({
     renderCell: row => renderFigure(key, row, unit),
   }));
 
-/** A tile for the leading project of each measure. A gain distorted by the unit mix cannot lead. */
-export const listHighlightTiles = (rows, unit) =>
-  HIGHLIGHTS.map(({ key, order, label }) => {
-    const { getValue, formatValue } = FIGURES[key];
-    const candidates = rows.filter(
-      row => getValue(row) !== null && !isMarked(key, row),
-    );
-    const [row] = sortRows(candidates, getValue, order);
-    const qualifier = rows.some(candidate => isMarked(key, candidate))
-      ? `, except ${UNIT_MIX_MARK}`
-      : '';
-    return {
-      label: key === 'price' ? `${label} ${unit}` : `${label}${qualifier}`,
-      value: row ? formatValue(row, unit) : NOT_AVAILABLE,
-      detail: row ? row.project.name : 'Too few comparable records',
-    };
-  });
+/** A tile for the leading project in the main `keys`. A gain distorted by the unit mix cannot lead. */
+export const listHighlightTiles = ({ keys, rows, unit }) =>
+  HIGHLIGHTS.filter(({ key }) => keys.includes(key))
+    .slice(0, MAX_HIGHLIGHT_COUNT)
+    .map(({ key, order, label }) => {
+      const { getValue, formatValue } = FIGURES[key];
+      const candidates = rows.filter(
+        row => getValue(row) !== null && !isMarked(key, row),
+      );
+      const [row] = sortRows(candidates, getValue, order);
+      const qualifier = rows.some(candidate => isMarked(key, candidate))
+        ? `, except ${UNIT_MIX_MARK}`
+        : '';
+      return {
+        label: key === 'price' ? `${label} ${unit}` : `${label}${qualifier}`,
+        value: row ? formatValue(row, unit) : NOT_AVAILABLE,
+        detail: row ? row.project.name : 'Too few comparable records',
+      };
+    });
 
 /** Explains the FIGURES `keys`, and the marks that they have in `rows`. */
 export const listFigureDefinitions = ({ keys, rows, unit }) => [

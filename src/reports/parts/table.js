@@ -3,6 +3,7 @@ import { html } from '../html';
 import { renderSection, splitIntoGroups } from './layout';
 
 const DEFAULT_FIRST_GROUP_SIZE = 15;
+const MIN_SECOND_GROUP_SIZE = 3;
 // A page holds this many rows of two lines.
 const DEFAULT_GROUP_SIZE = 25;
 
@@ -53,16 +54,24 @@ export const renderTableSection = ({
   firstGroupSize = DEFAULT_FIRST_GROUP_SIZE,
   groupSize = DEFAULT_GROUP_SIZE,
   ...heading
-}) =>
-  rows.length > 0 && [
-    renderSection(heading, renderTable(columns, rows.slice(0, firstGroupSize))),
-    splitIntoGroups(rows.slice(firstGroupSize), groupSize).map(
-      (groupRows, groupIndex) =>
-        html`<div class="block continuation">
-          ${renderTable(columns, groupRows, firstGroupSize + groupIndex * groupSize)}
-        </div>`,
-    ),
-  ];
+}) => {
+  const firstCount =
+    rows.length < firstGroupSize + MIN_SECOND_GROUP_SIZE
+      ? rows.length
+      : firstGroupSize;
+  const renderContinuation = (groupRows, groupIndex) =>
+    html`<div class="block continuation">
+      ${renderTable(columns, groupRows, firstCount + groupIndex * groupSize)}
+    </div>`;
+  return (
+    rows.length > 0 && [
+      renderSection(heading, renderTable(columns, rows.slice(0, firstCount))),
+      splitIntoGroups(rows.slice(firstCount), groupSize).map(
+        renderContinuation,
+      ),
+    ]
+  );
+};
 
 /** The first `maxCount` of `records`, with a `subtitle` that states the cap: "The latest 30 of 412 sales". */
 export const capRecords = (records, { maxCount, noun, ordering }) => {

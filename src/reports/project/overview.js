@@ -79,7 +79,7 @@ export const renderLikeForLike = (content, unit) =>
 export const renderPriceChart = (sales, unit) => {
   const { series, dots } = buildPriceChart(sales, unit);
   return (
-    dots.length > 0 &&
+    dots.length > 1 &&
     renderSection(
       {
         title: `Price per ${getAreaUnitLabel(unit)}`,
