@@ -41,8 +41,10 @@ def load_rentals_json(context: ImportContext, table: Table, summary: FileSummary
 
     covered = _load_coverage(context, months)
     for month in months:
-        covered_ids = sorted(project_ids | covered.get(month, set()))
-        context.session.merge(RentalCoverage(month=month, project_ids=covered_ids))
+        covered_ids = covered.get(month, set())
+        if not project_ids <= covered_ids:
+            all_ids = sorted(project_ids | covered_ids)
+            context.session.merge(RentalCoverage(month=month, project_ids=all_ids))
 
 
 def load_rentals_download(context: ImportContext, table: Table, summary: FileSummary) -> None:

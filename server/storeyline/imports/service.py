@@ -123,11 +123,8 @@ def _load_sources(
         )
         or not dataset_state.is_dataset_current(session, description)
     )
-    if has_changes and not options.dry_run:
-        dataset_state.publish_dataset(session, description)
-
     unlocated = select(Project.name).where(Project.lat.is_(None)).order_by(Project.name)
-    return ImportSummary(
+    summary = ImportSummary(
         files=file_summaries,
         is_dry_run=options.dry_run,
         has_changes=has_changes,
@@ -138,6 +135,10 @@ def _load_sources(
         unmatched_names=sorted(context.unmatched_names),
         notes=_list_notes(context.registry, has_replaced_sample=has_replaced_sample),
     )
+    # Publishing expires the registry's objects, which would then reload one query at a time.
+    if has_changes and not options.dry_run:
+        dataset_state.publish_dataset(session, description)
+    return summary
 
 
 def _load_source(context: ImportContext, source: Source) -> FileSummary:

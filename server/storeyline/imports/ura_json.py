@@ -2,6 +2,7 @@
 
 import re
 from bisect import bisect_left
+from itertools import repeat
 from typing import Any
 
 import orjson
@@ -42,7 +43,7 @@ def flatten_entries(layout: Layout, text: str) -> TextTable:
             raise UnreadableFileError(f"no entry or row has the key '{key}'")
         if holders is entries:
             entry_cells = _collect_cells(entries, key)
-            cells[column.field] = [entry_cells[index] for index in entry_indexes]
+            cells[column.field] = list(map(entry_cells.__getitem__, entry_indexes))
         else:
             cells[column.field] = _collect_cells(rows, key)
     names = cells["name"]
@@ -57,7 +58,7 @@ def flatten_entries(layout: Layout, text: str) -> TextTable:
 
 
 def _collect_cells(objects: list[dict[str, Any]], key: str) -> list[str]:
-    cells = [item.get(key) for item in objects]
+    cells = list(map(dict.get, objects, repeat(key)))
     return [cell if type(cell) is str else "" if cell is None else str(cell) for cell in cells]
 
 

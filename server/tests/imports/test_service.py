@@ -103,6 +103,18 @@ def test_the_summary_gives_the_format_and_period(importer):
     assert (summary.format, summary.period) == ("URA e-service sales", "2024-03 to 2024-04")
 
 
+def test_the_query_count_does_not_grow_with_the_projects(importer, executed_queries):
+    def count_queries(project_count):
+        sales = [
+            SaleRow(project=f"COURT {index}", price=900 + index) for index in range(project_count)
+        ]
+        executed_queries.clear()
+        importer.import_file(build_sales_json(sales))
+        return len(executed_queries)
+
+    assert count_queries(5) >= count_queries(50)
+
+
 def test_an_import_computes_the_measures(importer, client):
     importer.import_file(build_sales_json([SaleRow(price=1_076_390, area_sqm=100)] * 3))
 
