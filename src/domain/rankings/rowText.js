@@ -75,7 +75,8 @@ export const hasApproximateDistance = row =>
 /** What makes a project's prices unlike those of an ordinary resale, or '' when nothing does. */
 export const describePriceCaution = ({ project, metrics }) =>
   joinParts([
-    metrics.resaleCount < metrics.pricedSaleCount / 2 && 'Mostly new sales',
+    metrics.resaleCount < metrics.pricedSaleCount / 2 &&
+      'Mostly new or sub-sales',
     (project.remainingLeaseYears ?? Infinity) < SHORT_LEASE_YEARS &&
       'Short lease',
   ]);

@@ -58,7 +58,10 @@ test.each([
 });
 
 test.each([
-  ['Mostly new sales', { metrics: { resaleCount: 4, pricedSaleCount: 10 } }],
+  [
+    'Mostly new or sub-sales',
+    { metrics: { resaleCount: 4, pricedSaleCount: 10 } },
+  ],
   ['', { metrics: { resaleCount: 5, pricedSaleCount: 10 } }],
   ['', { metrics: { resaleCount: 0, pricedSaleCount: 0 } }],
   ['Short lease', { project: { remainingLeaseYears: 59 } }],

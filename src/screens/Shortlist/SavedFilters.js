@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
+import { ConfirmActionDialog } from '../../components/ConfirmActionDialog';
 import { Dialog } from '../../components/Dialog';
 import { spacing } from '../../constants/tokens';
 import { readSavedFilter } from '../../domain/rankings/shortlistSettings';
 import { useLayout } from '../../hooks/useLayout';
-import { DeleteFilterDialog } from './DeleteFilterDialog';
+import { useServices } from '../../hooks/useServices';
 import { FilterEditorDialog } from './FilterEditorDialog';
 import { SavedFilterList } from './SavedFilterList';
 
@@ -41,6 +42,7 @@ export const SavedFilters = props => {
 
 /** Renders `dialog`: `{name: 'list' | 'create'}` or `{name: 'edit' | 'delete', filter}`. */
 export const SavedFiltersDialog = ({ dialog, ...props }) => {
+  const { savedFilters } = useServices();
   const { settings, onApply, onDialogChange } = props;
   const { name, filter } = dialog;
   const closeDialog = () => onDialogChange(null);
@@ -57,7 +59,16 @@ export const SavedFiltersDialog = ({ dialog, ...props }) => {
     );
   }
   if (name === 'delete') {
-    return <DeleteFilterDialog filter={filter} onClose={closeDialog} />;
+    return (
+      <ConfirmActionDialog
+        title="Delete this filter?"
+        message={`“${filter.name}” will be removed from your saved filters.`}
+        confirmLabel="Delete"
+        action={() => savedFilters.deleteFilter(filter.id)}
+        successMessage="Filter deleted"
+        onClose={closeDialog}
+      />
+    );
   }
   return (
     <FilterEditorDialog
