@@ -40,7 +40,6 @@ export const useQueryResults = queries => {
  * @param {string} request.path
  * @param {object} [request.params] Null, undefined and empty values are omitted.
  * @param {boolean} [request.isEnabled] False gives the status `idle`.
- * @param {boolean} [request.isCacheOnly] Read the cached copy and send no request.
  * @param {boolean} [request.keepsPreviousData] Show the last request's data while this one loads.
  * @param {number} [request.maxAgeMs] How long a response in memory needs no revalidation.
  * @returns {QueryResult<object>}

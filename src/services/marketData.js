@@ -172,8 +172,8 @@ export const createMarketData = ({ httpClient, responseCache, clock }) => {
   };
 
   /** Returns what `loadSnapshot` returns offline, without sending a request. */
-  const readSnapshot = async ({ request, previous }) => ({
-    ...(await readCopy(buildRequestUrl(request), previous)),
+  const readSnapshot = async ({ request }) => ({
+    ...(await readCopy(buildRequestUrl(request))),
     failure: 'connection',
   });
 

@@ -29,18 +29,11 @@ export const keepPreviousSnapshot = snapshot =>
 
 export const buildMarketQueryOptions = (
   marketData,
-  {
-    path,
-    params,
-    isEnabled = true,
-    isCacheOnly = false,
-    keepsPreviousData = false,
-    maxAgeMs = 0,
-  },
+  { path, params, isEnabled = true, keepsPreviousData = false, maxAgeMs = 0 },
 ) => ({
-  queryKey: ['market', buildRequestUrl({ path, params }), { isCacheOnly }],
+  queryKey: ['market', buildRequestUrl({ path, params })],
   queryFn: ({ client, queryKey, signal }) =>
-    (isCacheOnly ? marketData.readSnapshot : marketData.loadSnapshot)({
+    marketData.loadSnapshot({
       request: { path, params },
       previous: client.getQueryData(queryKey),
       onCopy: copy => client.setQueryData(queryKey, copy, { updatedAt: 0 }),
