@@ -93,7 +93,7 @@ test('signing out returns to guest mode', async ({ inbox, page }) => {
   await expect(getAccountHeading(page, 'Guest')).toBeVisible();
 });
 
-test('deleting the account signs out its other device too', async ({
+test('deleting the account erases it from its other device too', async ({
   device,
   inbox,
   page,
@@ -110,6 +110,9 @@ test('deleting the account signs out its other device too', async ({
     .getByRole('button', { name: 'Delete account' })
     .click();
 
-  await expect(getAccountHeading(page, 'Guest')).toBeVisible();
+  await expect(
+    secondDevice.page.getByText('Your account was deleted'),
+  ).toBeVisible();
   await expect(getAccountHeading(secondDevice.page, 'Guest')).toBeVisible();
+  await expect(getAccountHeading(page, 'Guest')).toBeVisible();
 });
