@@ -65,7 +65,6 @@ test('acceptance check 4: a new portfolio of 3 projects shows a 3-row table of t
 test('acceptance check 5: a 21st project shows "Limit 20" and the count stays 20', async ({
   page,
 }) => {
-  test.slow();
   await createFullPortfolio(page, 'Family');
 
   await pressButton(page, 'Add project');

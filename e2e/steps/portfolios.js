@@ -1,5 +1,5 @@
 /** The steps of the Compare and Portfolios screens, at any window size. */
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { pressButton } from './rankings';
 
@@ -70,6 +70,7 @@ export async function createPortfolio(page, name, projectNames = []) {
 
 /** Creates a portfolio of 20 from the matches of one search, which is quicker than 20 searches. */
 export async function createFullPortfolio(page, name) {
+  test.slow();
   await createPortfolio(page, name);
   await pressButton(page, 'Add project');
   const dialog = page.getByRole('dialog');

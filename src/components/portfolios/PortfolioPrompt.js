@@ -26,7 +26,7 @@ export const PortfolioPrompt = ({ title, message, action }) => (
 export const NoPortfolios = ({ onCreate }) => (
   <PortfolioPrompt
     title="No portfolios yet"
-    message={`Gather up to ${MAX_PORTFOLIO_PROJECTS} projects and compare their prices, rents, sales, yields and gains side by side.`}
+    message={`Gather up to ${MAX_PORTFOLIO_PROJECTS} projects and compare their prices, rents, sales, yields and gains.`}
     action={{ label: 'New portfolio', onPress: onCreate }}
   />
 );

@@ -1,8 +1,9 @@
-import { greatest } from 'd3-array';
+import { greatest, max } from 'd3-array';
 
 import { seriesColors } from '../../constants/tokens';
+import { formatMonth } from '../dates';
 import { formatCount } from '../format';
-import { describeProject } from '../labels';
+import { describeProject, joinParts } from '../labels';
 
 /**
  * @typedef {object} ComparisonRow
@@ -11,6 +12,7 @@ import { describeProject } from '../labels';
  * @property {string} name
  * @property {string} color
  * @property {boolean} isDashed Tells apart two rows that share a colour.
+ * @property {boolean} [isOutdated] Whether it was cached from older records than another row.
  * @property {object} [project]
  * @property {object} [metrics] Set when `status` is 'ready', like `quarterlyPsf`.
  * @property {object[]} [quarterlyPsf]
@@ -40,8 +42,12 @@ export const buildComparisonRows = ({
   projectIds,
   comparison,
   missingStatus,
-}) =>
-  projectIds.map((id, index) => {
+}) => {
+  const latestMonth = max(
+    comparison?.items ?? [],
+    item => item.metrics.endMonth,
+  );
+  return projectIds.map((id, index) => {
     const item = comparison?.items.find(entry => entry.requestedId === id);
     const row = {
       id,
@@ -49,7 +55,13 @@ export const buildComparisonRows = ({
       isDashed: index >= seriesColors.length,
     };
     if (item) {
-      return { ...row, ...item, name: item.project.name, status: 'ready' };
+      return {
+        ...row,
+        ...item,
+        name: item.project.name,
+        status: 'ready',
+        isOutdated: item.metrics.endMonth < latestMonth,
+      };
     }
     const isUnavailable = comparison?.unavailableProjectIds.includes(id);
     return {
@@ -58,12 +70,19 @@ export const buildComparisonRows = ({
       status: isUnavailable ? 'unavailable' : missingStatus,
     };
   });
+};
 
 export const isRowReady = row => row.status === 'ready';
 
+/** "Data to Aug 2026" for a row whose period ends before the table's, else null. */
+export const describeOutdatedRow = row =>
+  row.isOutdated ? `Data to ${formatMonth(row.metrics.endMonth)}` : null;
+
 /** The line under a row's name: what the project is, or why the row has no figures. */
 export const describeRow = row =>
-  isRowReady(row) ? describeProject(row.project) : STATUS_TEXTS[row.status];
+  isRowReady(row)
+    ? joinParts([describeProject(row.project), describeOutdatedRow(row)])
+    : STATUS_TEXTS[row.status];
 
 /** The `{startMonth, endMonth}` of the most recent row, or undefined when no row has figures. */
 export const getComparisonPeriod = rows =>

@@ -4,6 +4,7 @@ import {
 } from '../../testing/comparisonFixtures';
 import {
   buildComparisonRows,
+  describeRow,
   describeUnsavedRows,
   getComparisonPeriod,
 } from './rows';
@@ -52,13 +53,22 @@ test('each of 20 rows has its own line style', () => {
   expect(new Set(lineStyles).size).toBe(20);
 });
 
-test('the period is that of the most recent row', () => {
+describe('rows cached from different imports', () => {
   const rows = buildReadyRows([
     buildComparisonItem('a', { metrics: { endMonth: '2026-08' } }),
     buildComparisonItem('b', { metrics: { endMonth: '2026-09' } }),
   ]);
 
-  expect(getComparisonPeriod(rows).endMonth).toBe('2026-09');
+  test('the period is that of the most recent row', () => {
+    expect(getComparisonPeriod(rows).endMonth).toBe('2026-09');
+  });
+
+  test('only the older row says where its data ends', () => {
+    expect(rows.map(describeRow)).toEqual([
+      'D3 · Condo · Freehold · Data to Aug 2026',
+      'D3 · Condo · Freehold',
+    ]);
+  });
 });
 
 test.each([

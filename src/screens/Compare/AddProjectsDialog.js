@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { AdditionProblem } from '../../components/portfolios/AdditionProblem';
 import { ProjectRow } from '../../components/ProjectRow';
 import { SearchField } from '../../components/SearchField';
-import { palette } from '../../constants/tokens';
+import { palette, spacing } from '../../constants/tokens';
 import {
   describeProject,
   getProjectIcon,
@@ -67,7 +67,7 @@ export const AddProjectsDialog = ({ portfolio, onClose }) => {
       subtitle={joinParts([portfolio.name, describeProjectCount(portfolio)])}
       onClose={onClose}
       actions={
-        <>
+        <View style={styles.footer}>
           {Boolean(limitMessage || errorMessage) && (
             <AdditionProblem
               limitMessage={limitMessage}
@@ -75,7 +75,7 @@ export const AddProjectsDialog = ({ portfolio, onClose }) => {
             />
           )}
           <ActionButton label="Done" onPress={onClose} />
-        </>
+        </View>
       }
     >
       <SearchField
@@ -96,6 +96,7 @@ export const AddProjectsDialog = ({ portfolio, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  // As tall as the dialog can be, so that the search field does not move while results change.
+  // A tall minimum keeps the search field nearly still while the results change.
   candidates: { minHeight: 520 },
+  footer: { width: '100%', gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { SeriesDot } from '../../components/portfolios/SeriesDot';
 import {
@@ -9,7 +10,11 @@ import {
 import { SkeletonBlock } from '../../components/Skeleton';
 import { TwoLineCell } from '../../components/TableRows';
 import { palette, spacing } from '../../constants/tokens';
-import { describeRow, isRowReady } from '../../domain/compare/rows';
+import {
+  describeOutdatedRow,
+  describeRow,
+  isRowReady,
+} from '../../domain/compare/rows';
 
 export const RowTitle = ({ row }) => (
   <View style={styles.title}>
@@ -24,13 +29,18 @@ export const RowTitle = ({ row }) => (
       ) : (
         <TwoLineCell title={row.name} detail={describeRow(row)} />
       )}
+      {row.isOutdated && (
+        <AppText variant="caption" color={palette.notice}>
+          {describeOutdatedRow(row)}
+        </AppText>
+      )}
     </View>
   </View>
 );
 
 export const RowFigure = ({ measureKey, row, unit }) => {
   if (row.status === 'loading') {
-    return <SkeletonBlock width={48} />;
+    return <SkeletonBlock width={36} />;
   }
   return isRowReady(row) ? (
     <FigureValue figureKey={measureKey} row={row} unit={unit} hasMark />

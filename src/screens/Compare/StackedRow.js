@@ -13,7 +13,7 @@ const FIGURE_WIDTHS = {
   price: 62,
   rent: 58,
   volume: 40,
-  yield: 48,
+  yield: 54,
   capitalGain: 82,
   matchedYield: 108,
   adjustedGain: 108,
