@@ -9,7 +9,7 @@ from sqlalchemy import delete, func, select, text
 from sqlalchemy.orm import Session
 
 from storeyline.dataset.models import Dataset, OfficialIndexValue, PostalCode
-from storeyline.derived_tables import rebuild_derived_tables
+from storeyline.derived_tables import are_derived_tables_current, rebuild_derived_tables
 from storeyline.events.service import publish_event
 from storeyline.imports import models
 from storeyline.imports.dates import list_months
@@ -79,8 +79,10 @@ def describe_dataset(
 
 def is_dataset_current(session: Session, description: dict[str, Any]) -> bool:
     stored = session.scalar(select(Dataset))
-    return stored is not None and all(
-        getattr(stored, name) == value for name, value in description.items()
+    return (
+        stored is not None
+        and are_derived_tables_current(session)
+        and all(getattr(stored, name) == value for name, value in description.items())
     )
 
 
