@@ -8,6 +8,7 @@ down_revision = "0001"
 
 
 def upgrade() -> None:
+    op.create_table("derived_build", sa.Column("digest", sa.Text(), primary_key=True))
     op.create_table(
         "project_metrics",
         sa.Column("period_months", sa.SmallInteger(), nullable=False),
@@ -113,3 +114,4 @@ def downgrade() -> None:
     op.drop_table("size_prices")
     op.drop_table("metrics_documents")
     op.drop_table("project_metrics")
+    op.drop_table("derived_build")

@@ -1,9 +1,10 @@
 """Describes the imported data."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
 
+from storeyline.dataset.models import Dataset
+from storeyline.dataset.reads import open_market
 from storeyline.dataset.schemas import DatasetResponse
-from storeyline.dataset.service import CurrentDataset
 from storeyline.metrics.periods import format_month
 
 router = APIRouter(tags=["dataset"])
@@ -20,9 +21,7 @@ EMPTY_DATASET = DatasetResponse(
 )
 
 
-@router.get("/dataset")
-async def read_dataset(dataset: CurrentDataset) -> DatasetResponse:
-    """The version, month, size and sources of the market data."""
+def build_dataset_response(dataset: Dataset | None) -> DatasetResponse:
     if dataset is None:
         return EMPTY_DATASET
     return DatasetResponse(
@@ -35,3 +34,10 @@ async def read_dataset(dataset: CurrentDataset) -> DatasetResponse:
         rental_count=dataset.rental_count,
         sources=dataset.sources,
     )
+
+
+@router.get("/dataset", response_model=DatasetResponse)
+def read_dataset(request: Request) -> Response:
+    """The version, month, size and sources of the market data."""
+    with open_market(request) as market:
+        return market.build_response(build_dataset_response(market.dataset))

@@ -10,7 +10,7 @@ import unicodedata
 from typing import Annotated, NamedTuple
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Text, all_, and_, any_, bindparam, case, or_
+from sqlalchemy import ColumnElement, Text, all_, any_, bindparam, case
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,7 +21,21 @@ MAX_RESULT_COUNT = 20
 MIN_TYPO_LENGTH = 5
 # The patterns grow with the square of the length, and normalization can lengthen a text 18-fold.
 MAX_TYPO_LENGTH = 60
-SYMBOL_WORDS = {"@": "at", "&": "and"}
+# A shorter text occurs inside many unrelated words.
+MIN_INFIX_LENGTH = 4
+# Users add these words to names that lack them.
+OPTIONAL_WORDS = frozenset({"the", "at", "and", "condo", "condominium"})
+# Only the abbreviations that are not prefixes, since a prefix such as "ave" matches already.
+ABBREVIATIONS = {
+    "bukit": "bt",
+    "jalan": "jln",
+    "kampong": "kg",
+    "mount": "mt",
+    "road": "rd",
+    "saint": "st",
+    "tanjong": "tg",
+}
+SYNONYMS = ABBREVIATIONS | {short: full for full, short in ABBREVIATIONS.items()}
 
 
 class Searchable:
@@ -51,8 +65,11 @@ def build_search_columns(name: str, *other_texts: str) -> dict[str, str]:
     for text in (name, *other_texts):
         words = split_words(text)
         terms += ("".join(words[index:]) for index in range(len(words)))
-        terms += (word for symbol, word in SYMBOL_WORDS.items() if symbol in text)
-    return {"name_key": "".join(split_words(name)), "terms": " " + " ".join(terms)}
+        terms += (SYNONYMS[word] for word in words if word in SYNONYMS)
+    name_words = split_words(name)
+    # A search text loses its optional words, so "Treasure at Tampines" needs "treasuretampines".
+    terms.append("".join(word for word in name_words if word not in OPTIONAL_WORDS))
+    return {"name_key": "".join(name_words), "terms": " " + " ".join(dict.fromkeys(terms))}
 
 
 def list_typo_patterns(key: str) -> list[str]:
@@ -72,20 +89,27 @@ def list_typo_patterns(key: str) -> list[str]:
 def build_text_match(model: type[Searchable]) -> TextMatch:
     """Return how rows of `model` match the values that `build_text_parameters` gives."""
     has_word_starts = model.terms.like(all_(bindparam("word_patterns", type_=ARRAY(Text))))
-    has_key = model.terms.like(bindparam("key_pattern"))
-    # One edit leaves a half of the key intact; testing that first skips most rows cheaply.
-    has_typo = and_(
-        model.terms.like(any_(bindparam("half_patterns", type_=ARRAY(Text)))),
-        model.terms.like(any_(bindparam("typo_patterns", type_=ARRAY(Text)))),
-    )
+    has_infix = model.terms.like(bindparam("infix_pattern"))
+    has_typo = model.terms.like(any_(bindparam("typo_patterns", type_=ARRAY(Text))))
+    # Both leave a half of the key intact; testing that first skips most rows cheaply.
+    has_half = model.terms.like(any_(bindparam("half_patterns", type_=ARRAY(Text))))
     tier = case(
-        (model.name_key == bindparam("key"), 0),
-        (model.name_key.startswith(bindparam("key")), 1),
+        (model.name_key == bindparam("name_key"), 0),
+        (model.name_key.startswith(bindparam("name_key")), 1),
         (has_word_starts, 2),
-        (has_key, 3),
+        (has_infix, 3),
         else_=TYPO_TIER,
     )
-    return TextMatch(or_(has_word_starts, has_key, has_typo), tier)
+    return TextMatch(has_word_starts | (has_half & (has_infix | has_typo)), tier)
+
+
+def list_half_patterns(key: str) -> list[str]:
+    if len(key) < MIN_INFIX_LENGTH:
+        return []
+    if len(key) < MIN_TYPO_LENGTH:
+        return [f"%{key}%"]
+    middle = len(key) // 2
+    return [f"% {key[:middle]}%", f"%{key[middle + 1 :]}%"]
 
 
 def build_text_parameters(text: str) -> dict[str, object] | None:
@@ -94,13 +118,13 @@ def build_text_parameters(text: str) -> dict[str, object] | None:
     words = split_words(text)
     if not words:
         return None
-    key = "".join(words)
-    middle = len(key) // 2
+    required_words = [word for word in words if word not in OPTIONAL_WORDS] or words
+    key = "".join(required_words)
     allows_typo = MIN_TYPO_LENGTH <= len(key) <= MAX_TYPO_LENGTH
     return {
-        "key": key,
-        "key_pattern": f"%{key}%",
-        "word_patterns": [f"% {word}%" for word in words],
-        "half_patterns": [f"%{key[:middle]}%", f"%{key[middle + 1 :]}%"] if allows_typo else [],
+        "name_key": "".join(words),
+        "word_patterns": [f"% {word}%" for word in required_words],
+        "infix_pattern": f"%{key}%",
+        "half_patterns": list_half_patterns(key),
         "typo_patterns": list_typo_patterns(key) if allows_typo else [],
     }

@@ -28,6 +28,6 @@ class ProjectSearchEntry(Searchable, Located, Base):
     __tablename__ = "project_search_entries"
 
     project_id: Mapped[str] = mapped_column(Text, primary_key=True)
-    # The position in an ordering by 12-month volume, then name, then id.
+    # The index in an ordering by 12-month volume, then name, then id.
     volume_rank: Mapped[int]
     district: Mapped[int]

@@ -10,7 +10,7 @@ from storeyline.gazetteer.distance import build_position
 from storeyline.gazetteer.matching import build_search_columns
 from storeyline.gazetteer.models import Place, ProjectSearchEntry
 from storeyline.gazetteer.places import load_bundled_places
-from storeyline.gazetteer.schemas import PlaceKind, PlaceResponse
+from storeyline.gazetteer.schemas import STATION_KINDS, PlaceKind, PlaceResponse
 from storeyline.metrics.models import ProjectMetrics
 from storeyline.metrics.periods import Period
 from storeyline.metrics.storage import replace_rows
@@ -37,6 +37,13 @@ def list_places(projects: Sequence[Project]) -> list[PlaceResponse]:
     )
 
 
+def get_extra_search_text(place: PlaceResponse) -> str:
+    """A project is also found by its street, and a station by the word "station"."""
+    if place.kind == "project":
+        return place.detail or ""
+    return "station" if place.kind in STATION_KINDS else ""
+
+
 def rebuild_search_tables(session: Session, *, projects: Sequence[Project]) -> None:
     """Run after the metrics are rebuilt, since volume breaks ties between matches."""
     volume_ranks = dict(
@@ -61,9 +68,7 @@ def rebuild_search_tables(session: Session, *, projects: Sequence[Project]) -> N
         {
             "id": index,
             **place.model_dump(),
-            **build_search_columns(
-                place.name, "station" if place.kind in ("mrtStation", "lrtStation") else ""
-            ),
+            **build_search_columns(place.name, get_extra_search_text(place)),
             **build_position(place.lat, place.lng),
         }
         for index, place in enumerate(list_places(projects))

@@ -17,6 +17,7 @@ PlaceKind = Literal[
     "postalCode",
     "project",
 ]
+STATION_KINDS: tuple[PlaceKind, ...] = ("mrtStation", "lrtStation")
 
 
 class PlaceResponse(ApiModel):

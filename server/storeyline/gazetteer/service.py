@@ -1,15 +1,20 @@
 """Finds places and projects by name or postal code."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from storeyline.dataset.models import PostalCode
-from storeyline.gazetteer.distance import build_chord, build_position
-from storeyline.gazetteer.districts import DISTRICT_BY_SECTOR
+from storeyline.gazetteer.distance import (
+    build_chord,
+    build_position,
+    build_radius_condition,
+    convert_radius_to_chord,
+)
+from storeyline.gazetteer.districts import DISTRICT_BY_SECTOR, DISTRICTS
 from storeyline.gazetteer.matching import (
     MAX_RESULT_COUNT,
     TYPO_TIER,
@@ -25,12 +30,15 @@ from storeyline.metrics.periods import Period
 from storeyline.projects.schemas import ProjectResponse
 from storeyline.schemas import ItemList
 
-POSTAL_PATTERN = re.compile(r"(?:s|singapore)?\s*([0-9]{2}|[0-9]{6})", re.IGNORECASE)
+POSTAL_PATTERN = re.compile(r"(?:s|singapore)?\s*([0-9]{2,6})", re.IGNORECASE)
+DISTRICT_PATTERN = re.compile(r"(?:d|district)\s*([0-9]{1,2})", re.IGNORECASE)
 SECTOR_LENGTH = 2
+POSTAL_CODE_LENGTH = 6
+PLACE_RADIUS_KM = 1
 
 
 def build_project_query(
-    condition: ColumnElement[bool], sort_key: ColumnElement[Any]
+    condition: ColumnElement[bool], sort_key: SQLColumnExpression[Any]
 ) -> Select[str, int]:
     matches = (
         select(
@@ -54,31 +62,40 @@ def build_project_query(
 
 # Built once, since building a statement takes longer than running these.
 PROJECTS_BY_TEXT = build_project_query(*build_text_match(ProjectSearchEntry))
-PROJECTS_BY_DISTRICT = build_project_query(
-    ProjectSearchEntry.district == bindparam("district"), build_chord(ProjectSearchEntry)
-)
+IS_IN_DISTRICT = ProjectSearchEntry.district == bindparam("district")
+DISTRICT_PROJECTS_BY_VOLUME = build_project_query(IS_IN_DISTRICT, ProjectSearchEntry.volume_rank)
+DISTRICT_PROJECTS_BY_DISTANCE = build_project_query(IS_IN_DISTRICT, build_chord(ProjectSearchEntry))
 PROJECTS_BY_DISTANCE = build_project_query(
     ProjectSearchEntry.x.is_not(None), build_chord(ProjectSearchEntry)
 )
+PROJECTS_IN_RADIUS_BY_VOLUME = build_project_query(
+    build_radius_condition(ProjectSearchEntry), ProjectSearchEntry.volume_rank
+)
 PLACE_MATCH = build_text_match(Place)
 PLACES_BY_TEXT = (
-    select(Place, func.count().over())
+    select(Place, func.count().over().label("total_count"))
     .where(PLACE_MATCH.condition)
     .order_by(PLACE_MATCH.tier == TYPO_TIER, Place.kind == "project", PLACE_MATCH.tier, Place.id)
     .limit(MAX_RESULT_COUNT)
 )
 
 
-def parse_postal_digits(text: str) -> str | None:
-    """Return the digits of a two-digit sector or six-digit code, as in "14" or "S148960"."""
+def parse_postal_digits(text: str) -> str:
+    """Return the digits of a sector, a code or a code's start, as in "14" or "S148960", or ""."""
     match = POSTAL_PATTERN.fullmatch(text.strip())
-    return match[1] if match else None
+    return match[1] if match else ""
+
+
+def parse_district(text: str) -> int | None:
+    """Return the district of a text such as "D9" or "district 10"."""
+    match = DISTRICT_PATTERN.fullmatch(text.strip())
+    return int(match[1]) if match and int(match[1]) in DISTRICTS else None
 
 
 def locate_postal_digits(session: Session, digits: str) -> PlaceResponse | None:
     """Return a code's imported position, else the centre of its sector."""
     centre = find_sector_centre(digits[:SECTOR_LENGTH])
-    if len(digits) == SECTOR_LENGTH:
+    if len(digits) < POSTAL_CODE_LENGTH:
         return centre
     if address := session.get(PostalCode, digits):
         return PlaceResponse(
@@ -92,31 +109,59 @@ def locate_postal_digits(session: Session, digits: str) -> PlaceResponse | None:
     return centre.model_copy(update={"name": digits, "kind": "postalCode"}) if centre else None
 
 
+def is_incomplete_code(digits: str) -> bool:
+    """Three to five digits can also be a name, such as "283 Studio", which then comes first."""
+    return SECTOR_LENGTH < len(digits) < POSTAL_CODE_LENGTH
+
+
+def find_places_by_name(session: Session, text: str) -> ItemList[PlaceResponse]:
+    parameters = build_text_parameters(text)
+    rows = session.connection().execute(PLACES_BY_TEXT, parameters).all() if parameters else []
+    return ItemList[PlaceResponse](
+        items=[PlaceResponse.model_validate(row._asdict()) for row in rows],
+        total_count=rows[0].total_count if rows else 0,
+    )
+
+
 def search_places(session: Session, *, text: str) -> ItemList[PlaceResponse]:
     digits = parse_postal_digits(text)
-    if digits and (place := locate_postal_digits(session, digits)):
-        return ItemList[PlaceResponse](items=[place], total_count=1)
-    parameters = build_text_parameters(text)
-    rows = session.execute(PLACES_BY_TEXT, parameters).all() if parameters else []
-    return ItemList[PlaceResponse](
-        items=[PlaceResponse.model_validate(place) for place, _ in rows],
-        total_count=rows[0][1] if rows else 0,
-    )
+    place = locate_postal_digits(session, digits) if digits else None
+    if place is None or is_incomplete_code(digits):
+        places = find_places_by_name(session, text)
+        if place is None or places.items:
+            return places
+    return ItemList[PlaceResponse](items=[place], total_count=1)
+
+
+def iterate_project_queries(
+    session: Session, text: str
+) -> Iterator[tuple[Select[str, int], Mapping[str, object]]]:
+    """Yield a query and its parameters for each way to read `text`, the likeliest first."""
+    if district := parse_district(text):
+        yield DISTRICT_PROJECTS_BY_VOLUME, {"district": district}
+    digits = parse_postal_digits(text)
+    place = locate_postal_digits(session, digits) if digits else None
+    if (place is None or is_incomplete_code(digits)) and (
+        parameters := build_text_parameters(text)
+    ):
+        yield PROJECTS_BY_TEXT, parameters
+    if place is None:
+        for named_place in find_places_by_name(session, text).items[:1]:
+            circle = build_position(named_place.lat, named_place.lng)
+            circle["max_chord"] = convert_radius_to_chord(PLACE_RADIUS_KM)
+            yield PROJECTS_IN_RADIUS_BY_VOLUME, circle
+    elif len(digits) == POSTAL_CODE_LENGTH:
+        yield PROJECTS_BY_DISTANCE, build_position(place.lat, place.lng)
+    else:
+        district = DISTRICT_BY_SECTOR[digits[:SECTOR_LENGTH]]
+        position = build_position(place.lat, place.lng)
+        yield DISTRICT_PROJECTS_BY_DISTANCE, {**position, "district": district}
 
 
 def search_projects(session: Session, *, text: str) -> ItemList[ProjectResponse]:
-    parameters: Mapping[str, object] | None
-    digits = parse_postal_digits(text)
-    place = locate_postal_digits(session, digits) if digits else None
-    if place is None:
-        query, parameters = PROJECTS_BY_TEXT, build_text_parameters(text)
-    elif digits in DISTRICT_BY_SECTOR:
-        query = PROJECTS_BY_DISTRICT
-        parameters = build_position(place.lat, place.lng) | {"district": DISTRICT_BY_SECTOR[digits]}
-    else:
-        query, parameters = PROJECTS_BY_DISTANCE, build_position(place.lat, place.lng)
-    rows = session.execute(query, parameters).all() if parameters else []
-    return ItemList[ProjectResponse](
-        items=[ProjectResponse.model_validate_json(project_json) for project_json, _ in rows],
-        total_count=rows[0][1] if rows else 0,
-    )
+    """Return the projects of the first reading of `text` that finds any."""
+    for query, parameters in iterate_project_queries(session, text):
+        if rows := session.connection().execute(query, parameters).all():
+            items = [ProjectResponse.model_validate_json(project_json) for project_json, _ in rows]
+            return ItemList[ProjectResponse](items=items, total_count=rows[0].total_count)
+    return ItemList[ProjectResponse](items=[], total_count=0)

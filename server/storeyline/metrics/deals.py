@@ -11,7 +11,8 @@ from storeyline.metrics.statistics import compute_change_pct
 from storeyline.metrics.summaries import RATIO_TOLERANCE, PeriodSummary
 from storeyline.projects.models import SQFT_PER_SQM, Transaction
 from storeyline.projects.responses import build_transaction_response
-from storeyline.valuation.service import estimate_past_sales
+from storeyline.trends.sales import PricedSales
+from storeyline.valuation.rebuild import estimate_past_sales
 
 LARGE_UNIT_RATIO = 1.3
 MAX_CONFIRMED_VS_ESTIMATE_PCT = -10
@@ -43,13 +44,13 @@ def build_deal(sale: Transaction, summary: PeriodSummary, estimated_price: int |
 
 
 def select_deals(
-    session: Session, *, summaries: Sequence[PeriodSummary]
+    session: Session, *, summaries: Sequence[PeriodSummary], valuation_sales: PricedSales
 ) -> dict[tuple[str, Period], Deal]:
     """Pick a confirmed deal over an unconfirmed one, then the greatest discount."""
     sale_ids = sorted({sale.id for summary in summaries for sale in summary.deal_candidates})
     if not sale_ids:
         return {}
-    estimated_prices = estimate_past_sales(session, transaction_ids=sale_ids)
+    estimated_prices = estimate_past_sales(valuation_sales, transaction_ids=sale_ids)
     query = select(Transaction).where(Transaction.id == any_(literal(sale_ids, ARRAY(BigInteger))))
     sales_by_id = {sale.id: sale for sale in session.scalars(query)}
     return {

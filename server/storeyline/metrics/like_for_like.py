@@ -1,14 +1,13 @@
 """Capital gain and yield with the mix of unit sizes and floors held constant."""
 
 import math
-from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 
 import numpy as np
 
 from storeyline.metrics.periods import WINDOW_MONTHS
-from storeyline.metrics.records import BandRent, Sale
-from storeyline.metrics.statistics import Median, compute_median
+from storeyline.metrics.records import BandRent, Sale, compute_band_midpoint
+from storeyline.metrics.statistics import MIN_RECORD_COUNT, Median, compute_median
 
 # Typical slopes of log psf on log area and on log(floor + FLOOR_OFFSET).
 PRIOR_SLOPES = np.array([-0.09, 0.075])
@@ -17,6 +16,11 @@ FLOOR_OFFSET = 3
 PRIOR_WEIGHTS = np.diag([0.05**2 / 0.08**2, 0.05**2 / 0.04**2])
 
 UNIT_MIX_THRESHOLD = 0.15
+
+# A band's leases can stand for an area within this ratio of its midpoint.
+MAX_NEAR_AREA_RATIO = 1.2
+# The typical slope of log rent on log area within a project.
+RENT_AREA_SLOPE = 0.7
 
 
 def compute_adjusted_psfs(sales: Sequence[Sale]) -> dict[int, float]:
@@ -58,21 +62,35 @@ def has_unit_mix_changed(first_window: Sequence[Sale], last_window: Sequence[Sal
     return round(abs(last_area / first_area - 1), 6) > UNIT_MIX_THRESHOLD
 
 
-def compute_matched_yield(sales: Sequence[Sale], bands: Sequence[BandRent]) -> Median:
-    """Return the median, over the sales, of a year's median rent for that size over its price.
-
-    A sale counts only when its size band has a median rent.
-    """
-    sales = sorted(sales, key=lambda sale: sale.area_sqft)
-    areas = [round(sale.area_sqft) for sale in sales]
-    yields_by_sale_id = {}
+def estimate_rent(area_sqft: int, bands: Sequence[BandRent]) -> float | None:
+    """Return the median rent of the area's band, adding the nearest bands while leases are few."""
+    area_ratios: dict[BandRent, float] = {}
     for band in bands:
-        if band.monthly_rent.value is not None:
-            start, end = (
-                bisect_left(areas, band.area_from_sqft),
-                bisect_right(areas, band.area_to_sqft),
-            )
-            for sale in sales[start:end]:
-                nett_price = sale.psf * sale.area_sqft
-                yields_by_sale_id[sale.id] = band.monthly_rent.value * 12 / nett_price * 100
-    return compute_median(list(yields_by_sale_id.values()))
+        if band.area_from_sqft <= area_sqft <= band.area_to_sqft:
+            area_ratios[band] = 1.0
+            continue
+        ratio = area_sqft / compute_band_midpoint(band.area_from_sqft, band.area_to_sqft)
+        if 1 / MAX_NEAR_AREA_RATIO <= ratio <= MAX_NEAR_AREA_RATIO:
+            area_ratios[band] = ratio
+    rent_sum, lease_count = 0.0, 0
+    for band in sorted(area_ratios, key=lambda band: abs(math.log(area_ratios[band]))):
+        rent_sum += (
+            band.median_rent * math.pow(area_ratios[band], RENT_AREA_SLOPE) * band.lease_count
+        )
+        lease_count += band.lease_count
+        if lease_count >= MIN_RECORD_COUNT:
+            return rent_sum / lease_count
+    return None
+
+
+def compute_matched_yield(sales: Sequence[Sale], bands: Sequence[BandRent]) -> Median:
+    """Return the median, over the sales that have a rent, of a year's rent over the nett price."""
+    areas = {sale.area_sqft for sale in sales}
+    rents = {area: estimate_rent(round(area), bands) for area in areas}
+    return compute_median(
+        [
+            rent * 12 / (sale.psf * sale.area_sqft) * 100
+            for sale in sales
+            if (rent := rents[sale.area_sqft]) is not None
+        ]
+    )

@@ -8,6 +8,14 @@ from storeyline.gazetteer.distance import Located
 from storeyline.projects.models import AreaBasis, PropertyType, Segment, TenureClass
 
 
+class DerivedBuild(Base):
+    """One row: the BUILD_DIGEST of the code that built the derived tables."""
+
+    __tablename__ = "derived_build"
+
+    digest: Mapped[str] = mapped_column(Text, primary_key=True)
+
+
 class ProjectPeriodKey:
     period_months: Mapped[int] = mapped_column(SmallInteger, primary_key=True, sort_order=-1)
     project_id: Mapped[str] = mapped_column(Text, primary_key=True, sort_order=-1)
@@ -22,7 +30,7 @@ class ProjectMetrics(ProjectPeriodKey, Located, Base):
         Index(None, "period_months", "volume"),
     )
 
-    # The tie-breaker: the position in an ordering by volume, then name, then id.
+    # The tie-breaker: the index in an ordering by volume, then name, then id.
     volume_rank: Mapped[int]
     district: Mapped[int]
     segment: Mapped[Segment | None] = mapped_column(Text)

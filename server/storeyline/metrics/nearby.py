@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from storeyline.gazetteer.distance import (
@@ -13,7 +13,7 @@ from storeyline.gazetteer.distance import (
     convert_radius_to_chord,
 )
 from storeyline.gazetteer.models import Place
-from storeyline.gazetteer.schemas import NearbyPlace
+from storeyline.gazetteer.schemas import STATION_KINDS, NearbyPlace
 from storeyline.metrics.models import MetricsDocument, ProjectMetrics
 from storeyline.metrics.periods import Period
 from storeyline.metrics.schemas import ComparableProject, NearbyResponse, ProjectMetricsResponse
@@ -26,9 +26,7 @@ STATION_COUNT = 3
 COMPARABLE_COUNT = 6
 
 PLACES_QUERY = select(Place.name, build_chord(Place).label("chord")).order_by("chord", Place.id)
-STATIONS_QUERY = PLACES_QUERY.where(Place.kind.in_(["mrtStation", "lrtStation"])).limit(
-    STATION_COUNT
-)
+STATIONS_QUERY = PLACES_QUERY.where(Place.kind.in_(STATION_KINDS)).limit(STATION_COUNT)
 SCHOOLS_QUERY = PLACES_QUERY.where(Place.kind == "primarySchool", build_radius_condition(Place))
 
 # The nearest traded projects of the same kind, preferring the same tenure class.
@@ -39,7 +37,7 @@ COMPARABLES = (
         ProjectMetrics.project_id != bindparam("project_id"),
         ProjectMetrics.median_psf.is_not(None),
         ProjectMetrics.area_basis == bindparam("area_basis"),
-        ProjectMetrics.type.in_(bindparam("types")),
+        ProjectMetrics.type == any_(bindparam("types")),
         build_radius_condition(ProjectMetrics),
     )
     .order_by(
@@ -63,7 +61,7 @@ def list_places(
 ) -> list[NearbyPlace]:
     return [
         NearbyPlace(name=name, distance_km=convert_chord_to_km(chord))
-        for name, chord in session.execute(query, parameters)
+        for name, chord in session.connection().execute(query, parameters)
     ]
 
 
@@ -75,7 +73,7 @@ def build_nearby(session: Session, *, project: Project) -> NearbyResponse:
         "max_chord": convert_radius_to_chord(NEARBY_RADIUS_KM),
         "project_id": project.id,
         "area_basis": project.area_basis,
-        "types": list_property_types(get_type_group(project.type)),
+        "types": list(list_property_types(get_type_group(project.type))),
         "tenure_class": project.tenure_class,
     }
     return NearbyResponse(
@@ -87,6 +85,8 @@ def build_nearby(session: Session, *, project: Project) -> NearbyResponse:
                 metrics=ProjectMetricsResponse.model_validate_json(metrics_json),
                 distance_km=convert_chord_to_km(chord),
             )
-            for project_json, metrics_json, chord in session.execute(COMPARABLES_QUERY, parameters)
+            for project_json, metrics_json, chord in session.connection().execute(
+                COMPARABLES_QUERY, parameters
+            )
         ],
     )

@@ -1,5 +1,6 @@
 """The medians that a project is measured against: its district's and its neighbours'."""
 
+import math
 from collections import defaultdict
 from collections.abc import Hashable, Sequence
 from typing import NamedTuple
@@ -11,10 +12,13 @@ from storeyline.gazetteer.distance import compute_unit_vector, convert_radius_to
 from storeyline.metrics.statistics import Median, compute_median
 from storeyline.metrics.summaries import PeriodSummary
 from storeyline.projects.conditions import get_type_group
+from storeyline.projects.models import Project
 
-NEIGHBOUR_RADIUS_KM = 1.5
+# The second radius applies when the first has too few resales.
+NEIGHBOUR_RADII_KM = (1.5, 3)
 MAX_NEIGHBOUR_COUNT = 10
 MAX_AGE_DIFFERENCE_YEARS = 5
+AGELESS_YEAR = 0
 
 
 class Neighbour(NamedTuple):
@@ -36,13 +40,20 @@ def compute_district_medians(summaries: Sequence[PeriodSummary]) -> dict[str, Me
     return medians
 
 
+def get_comparison_year(project: Project) -> int | None:
+    """Return the year by which projects count as similar in age."""
+    if project.tenure_class == "leasehold":
+        return project.lease_start_year
+    # Freehold land does not age, and its houses are rebuilt one by one.
+    return AGELESS_YEAR if project.area_basis == "land" else project.completion_year
+
+
 def group_neighbours(summaries: Sequence[PeriodSummary]) -> list[list[Neighbour]]:
     """Group the projects that have resales, a position and an age by type, basis and tenure."""
     groups: dict[Hashable, list[Neighbour]] = defaultdict(list)
     for summary in summaries:
         project = summary.project
-        is_leasehold = project.tenure_class == "leasehold"
-        year = project.lease_start_year if is_leasehold else project.completion_year
+        year = get_comparison_year(project)
         if project.lat is None or project.lng is None or year is None:
             continue
         if summary.resale_psfs and project.tenure_class:
@@ -50,6 +61,23 @@ def group_neighbours(summaries: Sequence[PeriodSummary]) -> list[list[Neighbour]
             position = compute_unit_vector(project.lat, project.lng)
             groups[key].append(Neighbour(summary, year, position))
     return list(groups.values())
+
+
+def compute_neighbour_median(subject: Neighbour, others: Sequence[Neighbour]) -> Median:
+    """Return the median resale psf of `others` within the first radius that has one."""
+    for radius_km in NEIGHBOUR_RADII_KM:
+        max_chord = convert_radius_to_chord(radius_km)
+        median = compute_median(
+            [
+                psf
+                for other in others
+                if math.dist(subject.position, other.position) <= max_chord
+                for psf in other.summary.resale_psfs
+            ]
+        )
+        if median.value is not None:
+            break
+    return median
 
 
 def compute_nearby_medians(summaries: Sequence[PeriodSummary]) -> dict[str, Median]:
@@ -63,18 +91,12 @@ def compute_nearby_medians(summaries: Sequence[PeriodSummary]) -> dict[str, Medi
             ]
             # The query also finds the subject itself, and pads with the index len(candidates).
             _, index_rows = KDTree([member.position for member in candidates]).query(
-                np.array([member.position for member in subjects]),
-                k=MAX_NEIGHBOUR_COUNT + 1,
-                distance_upper_bound=convert_radius_to_chord(NEIGHBOUR_RADIUS_KM),
+                np.array([member.position for member in subjects]), k=MAX_NEIGHBOUR_COUNT + 1
             )
             for subject, indexes in zip(subjects, np.asarray(index_rows).tolist(), strict=True):
                 found = [candidates[index] for index in indexes if index < len(candidates)]
                 others = [member for member in found if member is not subject]
-                medians[subject.summary.project.id] = compute_median(
-                    [
-                        psf
-                        for member in others[:MAX_NEIGHBOUR_COUNT]
-                        for psf in member.summary.resale_psfs
-                    ]
+                medians[subject.summary.project.id] = compute_neighbour_median(
+                    subject, others[:MAX_NEIGHBOUR_COUNT]
                 )
     return medians

@@ -18,6 +18,7 @@ from storeyline.metrics.storage import replace_rows
 from storeyline.metrics.summaries import PeriodSummary, summarize_project
 from storeyline.projects.models import Project
 from storeyline.projects.responses import build_project_response
+from storeyline.trends.sales import PricedSales
 
 TableRow = dict[str, object]
 
@@ -157,12 +158,16 @@ def summarize_projects(
 
 
 def rebuild_metrics(
-    session: Session, *, projects: Sequence[Project], as_of_month: date | None
+    session: Session,
+    *,
+    projects: Sequence[Project],
+    valuation_sales: PricedSales,
+    as_of_month: date | None,
 ) -> None:
     summaries, quarterly_rows = summarize_projects(
         session, projects=projects, as_of_month=as_of_month
     )
-    deals = select_deals(session, summaries=summaries)
+    deals = select_deals(session, summaries=summaries, valuation_sales=valuation_sales)
     project_documents = {
         project.id: build_project_response(project, as_of_month=as_of_month).model_dump_json(
             by_alias=True

@@ -1,5 +1,6 @@
 """Loads the records that measures are computed from."""
 
+import statistics
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from datetime import date
@@ -38,7 +39,8 @@ class Sale(NamedTuple):
 class BandRent(NamedTuple):
     area_from_sqft: int
     area_to_sqft: int
-    monthly_rent: Median
+    median_rent: float
+    lease_count: int
 
 
 class RentSummary(NamedTuple):
@@ -85,7 +87,7 @@ def summarize_rents(rent_groups: Iterable[tuple[int, int, list[int]]]) -> RentSu
     for band, rents in sorted(rents_by_band.items()):
         midpoint = compute_band_midpoint(*band)
         rents_psf += [rent / midpoint for rent in rents]
-        bands.append(BandRent(*band, compute_median(rents)))
+        bands.append(BandRent(*band, statistics.median(rents), len(rents)))
     return RentSummary(compute_median(rents_psf), bands)
 
 

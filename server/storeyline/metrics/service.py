@@ -3,16 +3,13 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from storeyline.errors import NotFoundError
 from storeyline.metrics.models import MetricsDocument, QuarterlyPrice
 from storeyline.metrics.periods import Period
-from storeyline.metrics.schemas import (
-    ProjectMetricsResponse,
-    QuarterlyPsf,
-)
+from storeyline.metrics.schemas import ProjectMetricsResponse, QuarterlyPsf
 
 METRICS_QUERY = select(MetricsDocument.metrics_json).where(
     MetricsDocument.period_months == bindparam("period"),
@@ -25,7 +22,7 @@ QUARTERLY_PSF_QUERY = (
         QuarterlyPrice.median_psf,
         QuarterlyPrice.sale_count,
     )
-    .where(QuarterlyPrice.project_id.in_(bindparam("project_ids")))
+    .where(QuarterlyPrice.project_id == any_(bindparam("project_ids")))
     .order_by(QuarterlyPrice.quarter)
 )
 
@@ -41,7 +38,8 @@ def load_quarterly_psf(
     session: Session, *, project_ids: Collection[str]
 ) -> defaultdict[str, list[QuarterlyPsf]]:
     """Map each project's id to its series, oldest quarter first."""
-    rows = session.execute(QUARTERLY_PSF_QUERY, {"project_ids": list(project_ids)}).all()
+    parameters = {"project_ids": list(project_ids)}
+    rows = session.connection().execute(QUARTERLY_PSF_QUERY, parameters).all()
     series = defaultdict(list)
     for project_id, quarter, median_psf, sale_count in rows:
         series[project_id].append(

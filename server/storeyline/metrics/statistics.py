@@ -26,8 +26,10 @@ def compute_median(values: Sequence[float]) -> Median:
     return Median(value, len(values))
 
 
-def compute_change_pct(value: float | None, *, base: float | None) -> float | None:
-    if value is None or base is None:
-        return None
+def convert_ratio_to_pct(ratio: float) -> float:
     # Adding zero turns a rounded -0.0 into 0.0.
-    return round((value / base - 1) * 100, 2) + 0.0
+    return round((ratio - 1) * 100, 2) + 0.0
+
+
+def compute_change_pct(value: float | None, *, base: float | None) -> float | None:
+    return None if value is None or base is None else convert_ratio_to_pct(value / base)

@@ -1,7 +1,6 @@
 """Bulk replacement of a derived table."""
 
 from collections.abc import Iterable, Mapping
-from operator import itemgetter
 
 from sqlalchemy import ARRAY, delete, text
 from sqlalchemy.orm import Session
@@ -19,7 +18,7 @@ def replace_rows(session: Session, model: type[Base], rows: Iterable[Mapping[str
     table = Base.metadata.tables[model.__tablename__]
     names = table.columns.keys()
     session.execute(delete(table))
-    copy_rows(session, model, names, map(itemgetter(*names), rows))
+    copy_rows(session, model, names, ([row[name] for name in names] for row in rows))
     # Planner statistics for the first reads. Nothing filters on an array or a document.
     filtered_names = [
         column.name

@@ -25,6 +25,8 @@ from storeyline.projects.models import Project
 MAX_DEAL_RATIO = 0.85
 # Absorbs floating-point error, so that a sale at exactly MAX_DEAL_RATIO qualifies.
 RATIO_TOLERANCE = 1e-9
+# When few of a period's sales are of a leased size, those of this many earlier months count too.
+MATCHED_YIELD_LOOKBACK_MONTHS = 12
 
 
 @dataclass(slots=True)
@@ -62,17 +64,22 @@ def list_deal_candidates(sales: Sequence[Sale], median_psf: float | None) -> lis
     return [sale for sale in sales if sale.psf / median_psf <= MAX_DEAL_RATIO + RATIO_TOLERANCE]
 
 
+def list_earlier_sales(sales: Sequence[Sale], start_month: date) -> list[Sale]:
+    first_month = add_months(start_month, -MATCHED_YIELD_LOOKBACK_MONTHS)
+    return [sale for sale in sales if sale.is_priced and first_month <= sale.month < start_month]
+
+
 def summarize_period(
     project: Project,
     period: Period,
     *,
     as_of_month: date,
-    sales: Sequence[Sale],
+    all_sales: Sequence[Sale],
     adjusted_psfs: Mapping[int, float],
     rents: RentSummary | None,
 ) -> PeriodSummary:
     start_month = get_start_month(as_of_month, period)
-    sales = [sale for sale in sales if start_month <= sale.month <= as_of_month]
+    sales = [sale for sale in all_sales if start_month <= sale.month <= as_of_month]
     summary = PeriodSummary(project, period, volume=len(sales))
     if rents:
         summary.rent_psf = rents.rent_psf
@@ -86,8 +93,11 @@ def summarize_period(
     summary.psf = compute_median(summary.psfs)
     summary.price = compute_median([sale.price for sale in sales])
     summary.area_sqft = compute_median([sale.area_sqft for sale in sales])
-    if rents and project.area_basis == "strata":
+    if rents and project.area_basis == "strata" and summary.psf.value is not None:
         summary.matched_yield_pct = compute_matched_yield(sales, rents.bands)
+        if summary.matched_yield_pct.value is None:
+            earlier_sales = list_earlier_sales(all_sales, start_month)
+            summary.matched_yield_pct = compute_matched_yield(sales + earlier_sales, rents.bands)
 
     first_window_end = add_months(start_month, WINDOW_MONTHS - 1)
     last_window_start = get_start_month(as_of_month, WINDOW_MONTHS)
@@ -121,7 +131,7 @@ def summarize_project(
             project,
             period,
             as_of_month=as_of_month,
-            sales=sales,
+            all_sales=sales,
             adjusted_psfs=adjusted_psfs,
             rents=rent_summaries.get((project.id, period)),
         )

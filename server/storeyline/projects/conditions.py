@@ -1,9 +1,10 @@
 """SQL conditions for the segment, type and tenure filters."""
 
-from typing import Literal
+from typing import Any, Literal
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ARRAY, ColumnElement, Text, and_, any_, bindparam
 
+from storeyline.metrics.models import ProjectMetrics
 from storeyline.projects.models import Project, PropertyType, Segment, TenureClass
 
 TypeFilter = Literal["condo", "apartment", "ec", "landed", "nonLanded"]
@@ -20,18 +21,30 @@ def get_type_group(property_type: PropertyType) -> TypeFilter:
     return "nonLanded" if property_type in NON_LANDED_TYPES else property_type
 
 
-def build_project_conditions(
-    *,
-    segment: Segment | None = None,
-    type_filter: TypeFilter | None = None,
-    tenure: TenureClass | None = None,
-) -> list[ColumnElement[bool]]:
-    """Return conditions on Project; a filter that is None matches every project."""
-    conditions = []
-    if segment is not None:
-        conditions.append(Project.segment == segment)
-    if type_filter is not None:
-        conditions.append(Project.type.in_(list_property_types(type_filter)))
-    if tenure is not None:
-        conditions.append(Project.tenure_class == tenure)
-    return conditions
+def build_optional_condition(
+    parameter: ColumnElement[Any], condition: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Apply `condition` unless `parameter` is None.
+
+    One statement then serves every combination of filters, and is compiled once.
+    """
+    return parameter.is_(None) | condition
+
+
+def build_slice_condition(model: type[Project | ProjectMetrics]) -> ColumnElement[bool]:
+    """Filter `model` by the values that `build_slice_parameters` returns."""
+    segment, tenure = bindparam("segment", type_=Text), bindparam("tenure", type_=Text)
+    types = bindparam("types", type_=ARRAY(Text))
+    return and_(
+        build_optional_condition(segment, model.segment == segment),
+        build_optional_condition(types, model.type == any_(types)),
+        build_optional_condition(tenure, model.tenure_class == tenure),
+    )
+
+
+def build_slice_parameters(
+    *, segment: Segment | None, type_filter: TypeFilter | None, tenure: TenureClass | None
+) -> dict[str, object]:
+    """A filter that is None matches every project."""
+    types = list(list_property_types(type_filter)) if type_filter else None
+    return {"segment": segment, "types": types, "tenure": tenure}

@@ -28,11 +28,13 @@ class TransactionRow(NamedTuple):
     area_basis: AreaBasis | None
 
 
-def compute_remaining_lease_years(project: Project, as_of_month: date | None) -> int | None:
-    if project.lease_years is None or project.lease_start_year is None or as_of_month is None:
+def compute_remaining_lease_years(
+    lease_years: int | None, lease_start_year: int | None, as_of_month: date | None
+) -> int | None:
+    if lease_years is None or lease_start_year is None or as_of_month is None:
         return None
-    elapsed_years = max(as_of_month.year - project.lease_start_year, 0)
-    return max(project.lease_years - elapsed_years, 0)
+    elapsed_years = max(as_of_month.year - lease_start_year, 0)
+    return max(lease_years - elapsed_years, 0)
 
 
 def build_project_response(project: Project, *, as_of_month: date | None) -> ProjectResponse:
@@ -49,7 +51,9 @@ def build_project_response(project: Project, *, as_of_month: date | None) -> Pro
         tenure_class=project.tenure_class,
         lease_years=project.lease_years,
         lease_start_year=project.lease_start_year,
-        remaining_lease_years=compute_remaining_lease_years(project, as_of_month),
+        remaining_lease_years=compute_remaining_lease_years(
+            project.lease_years, project.lease_start_year, as_of_month
+        ),
         completion_year=project.completion_year,
         is_completion_year_estimated=project.is_completion_year_estimated,
         units=project.units,

@@ -2,10 +2,9 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request, Response
 
-from storeyline.database import DatabaseSession
-from storeyline.dataset.service import AsOfMonth, CurrentDataset
+from storeyline.dataset.reads import open_market
 from storeyline.error_handlers import describe_errors
 from storeyline.metrics.breakdown import build_breakdown
 from storeyline.metrics.nearby import build_nearby
@@ -28,63 +27,75 @@ router = APIRouter(
 )
 
 
-@router.get("")
-def read_project(
-    session: DatabaseSession, as_of_month: AsOfMonth, project_id: str
-) -> ProjectResponse:
+@router.get("", response_model=ProjectResponse)
+def read_project(request: Request, project_id: str) -> Response:
     """The id of a merged project resolves to the project that absorbed it."""
-    project = get_project(session, project_id=project_id)
-    return build_project_response(project, as_of_month=as_of_month)
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        return market.build_response(
+            build_project_response(project, as_of_month=market.as_of_month)
+        )
 
 
-@router.get("/transactions")
+@router.get("/transactions", response_model=ItemList[TransactionResponse])
 def read_transactions(
-    session: DatabaseSession,
+    request: Request,
     project_id: str,
     quarter: Annotated[str | None, Query(pattern=QUARTER_PATTERN)] = None,
-) -> ItemList[TransactionResponse]:
+) -> Response:
     """Every sale, newest first."""
-    project = get_project(session, project_id=project_id)
-    items = list_transactions(session, project=project, quarter=quarter)
-    return ItemList[TransactionResponse](items=items, total_count=len(items))
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        items = list_transactions(market.session, project=project, quarter=quarter)
+        return market.build_response(
+            ItemList[TransactionResponse](items=items, total_count=len(items))
+        )
 
 
-@router.get("/rentals")
-def read_rentals(session: DatabaseSession, project_id: str) -> ItemList[RentalContractResponse]:
+@router.get("/rentals", response_model=ItemList[RentalContractResponse])
+def read_rentals(request: Request, project_id: str) -> Response:
     """Every lease, newest first."""
-    items = list_rentals(session, project_id=get_project(session, project_id=project_id).id)
-    return ItemList[RentalContractResponse](items=items, total_count=len(items))
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        items = list_rentals(market.session, project_id=project.id)
+        return market.build_response({"items": items, "totalCount": len(items)})
 
 
-@router.get("/listings")
-def read_listings(
-    session: DatabaseSession, dataset: CurrentDataset, project_id: str
-) -> ListingList:
+@router.get("/listings", response_model=ListingList)
+def read_listings(request: Request, project_id: str) -> Response:
     """Current asking prices, newest first."""
-    items = list_listings(session, project=get_project(session, project_id=project_id))
-    is_loaded = dataset is not None and dataset.has_listings
-    return ListingList(items=items, total_count=len(items), is_loaded=is_loaded)
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        items = list_listings(market.session, project=project)
+        is_loaded = market.dataset is not None and market.dataset.has_listings
+        return market.build_response(
+            ListingList(items=items, total_count=len(items), is_loaded=is_loaded)
+        )
 
 
-@router.get("/metrics")
-def read_metrics(
-    session: DatabaseSession, project_id: str, period: Period = Period.ONE_YEAR
-) -> ProjectMetricsResponse:
+@router.get("/metrics", response_model=ProjectMetricsResponse)
+def read_metrics(request: Request, project_id: str, period: Period = Period.ONE_YEAR) -> Response:
     """The period's measures, with the record count behind each."""
-    project = get_project(session, project_id=project_id)
-    return get_metrics(session, project_id=project.id, period=period)
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        return market.build_response(
+            get_metrics(market.session, project_id=project.id, period=period)
+        )
 
 
-@router.get("/breakdown")
-def read_breakdown(
-    session: DatabaseSession, as_of_month: AsOfMonth, project_id: str
-) -> BreakdownResponse:
+@router.get("/breakdown", response_model=BreakdownResponse)
+def read_breakdown(request: Request, project_id: str) -> Response:
     """Prices and rents by quarter, by unit size and by bedroom count."""
-    project = get_project(session, project_id=project_id)
-    return build_breakdown(session, project_id=project.id, as_of_month=as_of_month)
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        return market.build_response(
+            build_breakdown(market.session, project_id=project.id, as_of_month=market.as_of_month)
+        )
 
 
-@router.get("/nearby")
-def read_nearby(session: DatabaseSession, project_id: str) -> NearbyResponse:
+@router.get("/nearby", response_model=NearbyResponse)
+def read_nearby(request: Request, project_id: str) -> Response:
     """The nearest stations, primary schools and comparable projects."""
-    return build_nearby(session, project=get_project(session, project_id=project_id))
+    with open_market(request) as market:
+        project = get_project(market.session, project_id=project_id)
+        return market.build_response(build_nearby(market.session, project=project))

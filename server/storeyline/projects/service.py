@@ -2,18 +2,19 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
+from storeyline.dataset.reads import JsonObject
 from storeyline.errors import NotFoundError
 from storeyline.metrics.periods import add_months, format_month, format_quarter, parse_quarter
 from storeyline.projects.models import Project, ProjectRedirect, RentalContract, Transaction
 from storeyline.projects.responses import TransactionRow, build_transaction_response
-from storeyline.projects.schemas import RentalContractResponse, TransactionResponse
+from storeyline.projects.schemas import TransactionResponse
 
 PROJECT_QUERY = select(Project).where(Project.id == bindparam("project_id"))
 REDIRECTS_QUERY = select(ProjectRedirect.id, ProjectRedirect.project_id).where(
-    ProjectRedirect.id.in_(bindparam("project_ids"))
+    ProjectRedirect.id == any_(bindparam("project_ids"))
 )
 SALES_QUERY = (
     select(*(getattr(Transaction, name) for name in TransactionRow._fields))
@@ -64,18 +65,19 @@ def list_transactions(
     return [build_transaction_response(sale, project=project) for sale in sales]
 
 
-def list_rentals(session: Session, *, project_id: str) -> list[RentalContractResponse]:
+def list_rentals(session: Session, *, project_id: str) -> list[JsonObject]:
+    """Return one RentalContractResponse body per lease."""
     rows = session.connection().execute(RENTALS_QUERY, {"project_id": project_id}).all()
     return [
-        RentalContractResponse(
-            id=str(rental_id),
-            project_id=project_id,
-            quarter=format_quarter(month),
-            month=format_month(month),
-            area_from_sqft=area_from_sqft,
-            area_to_sqft=area_to_sqft,
-            monthly_rent=monthly_rent,
-            bedrooms=bedrooms,
-        )
+        {
+            "id": str(rental_id),
+            "projectId": project_id,
+            "quarter": format_quarter(month),
+            "month": format_month(month),
+            "areaFromSqft": area_from_sqft,
+            "areaToSqft": area_to_sqft,
+            "monthlyRent": monthly_rent,
+            "bedrooms": bedrooms,
+        }
         for rental_id, month, area_from_sqft, area_to_sqft, monthly_rent, bedrooms in rows
     ]

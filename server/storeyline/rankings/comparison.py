@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from storeyline.errors import InvalidParameterError
@@ -20,7 +20,7 @@ DOCUMENTS_QUERY = select(
     MetricsDocument.project_id, MetricsDocument.project_json, MetricsDocument.metrics_json
 ).where(
     MetricsDocument.period_months == bindparam("period"),
-    MetricsDocument.project_id.in_(bindparam("project_ids")),
+    MetricsDocument.project_id == any_(bindparam("project_ids")),
 )
 
 

@@ -74,6 +74,12 @@ class RankingCriteria(ApiModel):
                 raise ValueError(f"min{name} must not exceed max{name}")
         return self
 
+    @property
+    def has_sale_filter(self) -> bool:
+        """Whether a project needs a sale within price or size bounds."""
+        bounds = (self.min_price, self.max_price, self.min_area_sqft, self.max_area_sqft)
+        return any(bound is not None for bound in bounds)
+
     def get_order(self, rank: Rank) -> Order:
         return self.order or ("asc" if rank in ASCENDING_RANKS else "desc")
 

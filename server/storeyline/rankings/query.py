@@ -1,11 +1,13 @@
 """Builds the one SQL statement behind a scan or a shortlist."""
 
 import math
-from collections.abc import Sequence
-from functools import lru_cache
+from collections.abc import Callable, Sequence
+from functools import cache
+from operator import ge, le
 from typing import Any
 
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     ColumnElement,
     Double,
@@ -15,8 +17,10 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    any_,
     asc,
     bindparam,
+    cast,
     desc,
     exists,
     func,
@@ -28,7 +32,11 @@ from sqlalchemy import (
 from storeyline.gazetteer.distance import build_chord, build_radius_condition
 from storeyline.metrics.models import MetricsDocument, ProjectMetrics, SizePrices
 from storeyline.metrics.statistics import MIN_RECORD_COUNT
-from storeyline.projects.conditions import list_property_types
+from storeyline.projects.conditions import (
+    build_optional_condition,
+    build_slice_condition,
+    build_slice_parameters,
+)
 from storeyline.rankings.parameters import Order, Preset, Rank, RankingCriteria
 
 MAX_ROW_COUNT = 100
@@ -38,9 +46,6 @@ UNBOUNDED = 2**62
 
 PERIOD = bindparam("period", type_=Integer)
 CHORD = build_chord(ProjectMetrics)
-# Most projects have few or no sales. Stating these, even where implied, lets an index skip them.
-HAS_SALES = ProjectMetrics.volume > 0
-HAS_ENOUGH_SALES = ProjectMetrics.volume >= MIN_RECORD_COUNT
 
 SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
     "price": [ProjectMetrics.median_psf],
@@ -57,12 +62,6 @@ SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
     "discount": [ProjectMetrics.is_deal_confirmed, ProjectMetrics.deal_discount_pct],
     "vsEstimate": [ProjectMetrics.deal_vs_estimate_pct],
 }
-PRESET_CONDITIONS: dict[Preset | None, ColumnElement[bool]] = {
-    None: true(),
-    "hotSellers": HAS_SALES,
-    "undervalued": HAS_ENOUGH_SALES & (ProjectMetrics.vs_district_pct <= MAX_UNDERVALUED_PCT),
-    "cheapDeals": HAS_ENOUGH_SALES & ProjectMetrics.deal_discount_pct.is_not(None),
-}
 
 # The matching prices of a SizePrices row are those at these 1-based indexes, inclusive.
 FIRST_PRICE_INDEX = (
@@ -77,35 +76,61 @@ HAS_MATCHING_SALE = and_(
     FIRST_PRICE_INDEX <= LAST_PRICE_INDEX,
 )
 
-# A condition applies when the bound parameter of its name has a value.
-FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
-    "max_chord": build_radius_condition(ProjectMetrics),
-    "district": ProjectMetrics.district.in_(bindparam("district")),
-    "segment": ProjectMetrics.segment == bindparam("segment"),
-    "type": ProjectMetrics.type.in_(bindparam("type")),
-    "tenure": ProjectMetrics.tenure_class == bindparam("tenure"),
-    "min_psf": ProjectMetrics.median_psf >= bindparam("min_psf"),
-    "max_psf": ProjectMetrics.median_psf <= bindparam("max_psf"),
-    "min_yield_pct": ProjectMetrics.yield_pct >= bindparam("min_yield_pct"),
-    "min_volume": ProjectMetrics.volume >= bindparam("min_volume"),
-    "min_price": HAS_SALES
-    & exists().where(SizePrices.project_id == ProjectMetrics.project_id, HAS_MATCHING_SALE),
-}
+
+def build_bound_condition(
+    column: SQLColumnExpression[Any], compare: Callable[..., ColumnElement[bool]], name: str
+) -> ColumnElement[bool]:
+    bound = cast(bindparam(name), Double)
+    return build_optional_condition(bound, compare(column, bound))
 
 
-def build_filter_values(criteria: RankingCriteria) -> dict[str, object]:
-    """Return the bound parameters of `criteria`. The price and size bounds come all or none."""
-    values: dict[str, object] = {name: value for name, value in criteria if value is not None}
-    if criteria.type:
-        values["type"] = list_property_types(criteria.type)
-    if values.keys() & {"min_price", "max_price", "min_area_sqft", "max_area_sqft"}:
-        max_price, max_area_sqft = criteria.max_price, criteria.max_area_sqft
-        values["min_price"] = math.ceil(criteria.min_price or 0)
-        values["max_price"] = UNBOUNDED if max_price is None else math.floor(max_price)
+DISTRICTS = bindparam("districts", type_=ARRAY(Integer))
+MEETS_FILTERS = and_(
+    ProjectMetrics.period_months == PERIOD,
+    ProjectMetrics.volume >= bindparam("min_volume"),
+    build_optional_condition(DISTRICTS, ProjectMetrics.district == any_(DISTRICTS)),
+    build_slice_condition(ProjectMetrics),
+    build_bound_condition(ProjectMetrics.median_psf, ge, "min_psf"),
+    build_bound_condition(ProjectMetrics.median_psf, le, "max_psf"),
+    build_bound_condition(ProjectMetrics.yield_pct, ge, "min_yield_pct"),
+    build_bound_condition(ProjectMetrics.vs_district_pct, le, "max_vs_district_pct"),
+    build_bound_condition(ProjectMetrics.deal_discount_pct, ge, "min_discount_pct"),
+)
+
+
+def compute_min_volume(criteria: RankingCriteria, preset: Preset | None) -> int:
+    """Include the volume that other filters imply, so that an index skips most projects."""
+    measure_bounds = (criteria.min_psf, criteria.max_psf, criteria.min_yield_pct)
+    if preset in ("undervalued", "cheapDeals") or measure_bounds != (None, None, None):
+        implied_volume = MIN_RECORD_COUNT
+    elif preset == "hotSellers" or criteria.has_sale_filter:
+        implied_volume = 1
+    else:
+        implied_volume = 0
+    return max(criteria.min_volume or 0, implied_volume)
+
+
+def build_filter_parameters(criteria: RankingCriteria, preset: Preset | None) -> dict[str, object]:
+    """Return the bound parameters of MEETS_FILTERS and HAS_MATCHING_SALE."""
+    max_price, max_area_sqft = criteria.max_price, criteria.max_area_sqft
+    return {
+        **build_slice_parameters(
+            segment=criteria.segment, type_filter=criteria.type, tenure=criteria.tenure
+        ),
+        "districts": criteria.district,
+        "min_volume": compute_min_volume(criteria, preset),
+        "min_psf": criteria.min_psf,
+        "max_psf": criteria.max_psf,
+        "min_yield_pct": criteria.min_yield_pct,
+        "max_vs_district_pct": MAX_UNDERVALUED_PCT if preset == "undervalued" else None,
+        # Only a project with a deal has a discount.
+        "min_discount_pct": 0 if preset == "cheapDeals" else None,
+        "min_price": math.ceil(criteria.min_price or 0),
+        "max_price": UNBOUNDED if max_price is None else math.floor(max_price),
         # Areas are stored to 2 decimals. Rounding lets a size converted from m² match itself.
-        values["min_area_sqft"] = round(criteria.min_area_sqft or 0, 2)
-        values["max_area_sqft"] = UNBOUNDED if max_area_sqft is None else round(max_area_sqft, 2)
-    return values
+        "min_area_sqft": round(criteria.min_area_sqft or 0, 2),
+        "max_area_sqft": UNBOUNDED if max_area_sqft is None else round(max_area_sqft, 2),
+    }
 
 
 def list_sort_columns(
@@ -115,9 +140,9 @@ def list_sort_columns(
     return [*(direction(rows.c[label.name]).nulls_last() for label in labels), rows.c.volume_rank]
 
 
-@lru_cache(maxsize=256)
+@cache
 def build_ranking_query(
-    *, filter_names: tuple[str, ...], preset: Preset | None, rank: Rank, order: Order
+    *, has_radius: bool, has_sale_filter: bool, rank: Rank, order: Order
 ) -> Select[*tuple[Any, ...]]:
     """Rank and cap on the narrow table, then fetch the documents of those rows only.
 
@@ -126,19 +151,22 @@ def build_ranking_query(
     labels: list[Label[Any]] = [
         key.label(f"sort_key_{index}") for index, key in enumerate(SORT_KEYS[rank])
     ]
+    conditions = [MEETS_FILTERS]
+    if has_radius:
+        conditions.append(build_radius_condition(ProjectMetrics))
+    if has_sale_filter:
+        conditions.append(
+            exists().where(SizePrices.project_id == ProjectMetrics.project_id, HAS_MATCHING_SALE)
+        )
     # Materialized, because under a LIMIT the planner would sort every row to start fast.
     matches = (
         select(
             ProjectMetrics.project_id,
             ProjectMetrics.volume_rank,
-            (CHORD if "max_chord" in filter_names else null()).label("chord"),
+            (CHORD if has_radius else null()).label("chord"),
             *labels,
         )
-        .where(
-            ProjectMetrics.period_months == PERIOD,
-            PRESET_CONDITIONS[preset],
-            *(FILTER_CONDITIONS[name] for name in filter_names),
-        )
+        .where(*conditions)
         .cte("matches")
         .prefix_with("MATERIALIZED")
     )
@@ -160,7 +188,7 @@ def build_ranking_query(
         .where(MetricsDocument.period_months == PERIOD)
         .order_by(*list_sort_columns(top, labels, order))
     )
-    if "min_price" not in filter_names:
+    if not has_sale_filter:
         return query
     matching_sales = (
         select(

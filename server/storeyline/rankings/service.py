@@ -1,12 +1,11 @@
-"""Ranks projects. The results are ScanResponse and ShortlistResponse, already serialized."""
+"""Ranks projects. The results are the bodies of ScanResponse and ShortlistResponse."""
 
-from collections.abc import Mapping
-from datetime import date
+from collections.abc import Mapping, Sequence
+from typing import Any
 
 import orjson
-from sqlalchemy import RowMapping
-from sqlalchemy.orm import Session
 
+from storeyline.dataset.reads import JsonObject, Market
 from storeyline.gazetteer.distance import (
     build_position,
     convert_chord_to_km,
@@ -20,7 +19,7 @@ from storeyline.rankings.parameters import (
     ScanParameters,
     ShortlistParameters,
 )
-from storeyline.rankings.query import FILTER_CONDITIONS, build_filter_values, build_ranking_query
+from storeyline.rankings.query import build_filter_parameters, build_ranking_query
 
 PRESET_RANKS: dict[Preset | None, Rank] = {
     None: "volume",
@@ -30,66 +29,62 @@ PRESET_RANKS: dict[Preset | None, Rank] = {
 }
 
 
-def build_item(row: RowMapping, *, preset: Preset | None) -> dict[str, object]:
-    """Return a ScanRow for a row that has a chord, else a ShortlistRow."""
-    item: dict[str, object] = {
-        "project": orjson.Fragment(row["project_json"]),
-        "metrics": orjson.Fragment(row["metrics_json"]),
+def build_item(row: Sequence[Any], *, preset: Preset | None) -> JsonObject:
+    """Return a ScanRow body for a row that has a chord, else a ShortlistRow body."""
+    _total_count, chord, project_json, metrics_json, deal_json, *matching_sales = row
+    item: JsonObject = {
+        "project": orjson.Fragment(project_json),
+        "metrics": orjson.Fragment(metrics_json),
         "matchingSales": None,
     }
-    if "sale_count" in row:
+    if matching_sales:
+        sale_count, min_price, max_price = matching_sales
         item["matchingSales"] = {
-            "saleCount": row["sale_count"],
-            "minPrice": row["min_price"],
-            "maxPrice": row["max_price"],
+            "saleCount": sale_count,
+            "minPrice": min_price,
+            "maxPrice": max_price,
         }
-    if row["chord"] is not None:
-        item["distanceKm"] = convert_chord_to_km(row["chord"])
+    if chord is not None:
+        item["distanceKm"] = convert_chord_to_km(chord)
     else:
-        item["deal"] = orjson.Fragment(row["deal_json"]) if preset == "cheapDeals" else None
+        item["deal"] = orjson.Fragment(deal_json) if preset == "cheapDeals" else None
     return item
 
 
 def rank_projects(
-    session: Session,
+    market: Market,
     criteria: RankingCriteria,
     *,
-    as_of_month: date | None,
     period: Period,
     rank: Rank,
     preset: Preset | None = None,
     circle: Mapping[str, object] | None = None,
-) -> bytes:
+) -> JsonObject:
     order = criteria.get_order(rank)
-    values = {**build_filter_values(criteria), **(circle or {}), "period": period}
     query = build_ranking_query(
-        filter_names=tuple(name for name in FILTER_CONDITIONS if name in values),
-        preset=preset,
+        has_radius=circle is not None,
+        has_sale_filter=criteria.has_sale_filter,
         rank=rank,
         order=order,
     )
-    rows = session.connection().execute(query, values).mappings().all()
-    start_month, end_month = format_period_bounds(as_of_month, period)
-    return orjson.dumps(
-        {
-            "items": [build_item(row, preset=preset) for row in rows],
-            "totalCount": rows[0]["total_count"] if rows else 0,
-            "periodMonths": period,
-            "startMonth": start_month,
-            "endMonth": end_month,
-            "rank": rank,
-            "order": order,
-        }
-    )
+    parameters = {**build_filter_parameters(criteria, preset), **(circle or {}), "period": period}
+    rows = market.session.connection().execute(query, parameters).all()
+    start_month, end_month = format_period_bounds(market.as_of_month, period)
+    return {
+        "items": [build_item(row, preset=preset) for row in rows],
+        "totalCount": rows[0].total_count if rows else 0,
+        "periodMonths": period,
+        "startMonth": start_month,
+        "endMonth": end_month,
+        "rank": rank,
+        "order": order,
+    }
 
 
-def scan_projects(
-    session: Session, *, parameters: ScanParameters, as_of_month: date | None
-) -> bytes:
+def scan_projects(market: Market, *, parameters: ScanParameters) -> JsonObject:
     return rank_projects(
-        session,
+        market,
         parameters,
-        as_of_month=as_of_month,
         period=parameters.period,
         rank=parameters.rank,
         circle=build_position(parameters.lat, parameters.lng)
@@ -97,14 +92,11 @@ def scan_projects(
     )
 
 
-def shortlist_projects(
-    session: Session, *, parameters: ShortlistParameters, as_of_month: date | None
-) -> bytes:
+def shortlist_projects(market: Market, *, parameters: ShortlistParameters) -> JsonObject:
     preset = parameters.preset
     return rank_projects(
-        session,
+        market,
         parameters,
-        as_of_month=as_of_month,
         period=Period.ONE_YEAR if preset == "hotSellers" else parameters.period,
         rank=parameters.rank or PRESET_RANKS[preset],
         preset=preset,

@@ -6,6 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import sparse
 
+from storeyline.projects.conditions import NON_LANDED_TYPES
 from storeyline.trends.sales import (
     FloatArray,
     IndexArray,
@@ -57,7 +58,7 @@ def estimate_annual_ageing_rate(priced_sales: PricedSales) -> float:
     """Return the log psf lost per year of lease, among resales of one district and quarter."""
     projects, sales = priced_sales.projects, priced_sales.sales
     is_leasehold_block = (
-        np.isin(projects["type"], ["condo", "apartment"])
+        np.isin(projects["type"], NON_LANDED_TYPES)
         & (projects["tenure_class"] == "leasehold")
         & np.isfinite(projects["lease_start_year"])
     )
@@ -120,7 +121,7 @@ def compute_index_statistics(
 def compute_index(
     parts: list[IndexStatistics], *, is_complete: NDArray[np.bool_]
 ) -> tuple[int | None, FloatArray]:
-    """Return the base quarter's position and each quarter's index, NaN where it is unknown."""
+    """Return the base quarter's array index and each quarter's value, NaN where it is unknown."""
     quarter_count = len(is_complete)
     index_values = np.full(quarter_count, np.nan)
     if not parts:

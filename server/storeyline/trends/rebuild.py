@@ -5,13 +5,15 @@ from collections.abc import Iterator
 from typing import Any
 
 import numpy as np
-from sqlalchemy import Date, DateTime, cast, func, insert, select
+from sqlalchemy import Date, DateTime, cast, delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from storeyline.dataset.models import Dataset, OfficialIndexValue
+from storeyline.dataset.service import get_dataset
 from storeyline.metrics.periods import format_quarter
+from storeyline.metrics.storage import replace_rows
 from storeyline.projects.models import Project, Transaction
-from storeyline.trends.models import ProjectVolume
+from storeyline.trends.models import ProjectVolume, TrendPoint
 from storeyline.trends.price_index import (
     BASE_INDEX_VALUE,
     IndexStatistics,
@@ -19,11 +21,12 @@ from storeyline.trends.price_index import (
     compute_index_statistics,
     estimate_annual_ageing_rate,
 )
-from storeyline.trends.sales import get_month_date, get_month_number, load_priced_sales
+from storeyline.trends.sales import PricedSales, get_month_date, get_month_number
 from storeyline.trends.slices import ALL_SLICES, Cell
 
 
-def insert_project_volumes(session: Session) -> None:
+def replace_project_volumes(session: Session) -> None:
+    session.execute(delete(ProjectVolume))
     quarter_start = cast(func.date_trunc("quarter", cast(Transaction.month, DateTime)), Date)
     keys = (quarter_start, Transaction.project_id)
     volumes = select(*keys, func.count()).group_by(*keys).order_by(*keys)
@@ -46,8 +49,9 @@ def count_sales_by_cell(session: Session) -> dict[Cell, dict[int, int]]:
     return volumes
 
 
-def compute_statistics_by_cell(session: Session, quarters: range) -> dict[Cell, IndexStatistics]:
-    priced_sales = load_priced_sales(session)
+def compute_statistics_by_cell(
+    priced_sales: PricedSales, quarters: range
+) -> dict[Cell, IndexStatistics]:
     annual_ageing_rate = estimate_annual_ageing_rate(priced_sales)
     cells, project_cells = np.unique(
         priced_sales.projects[["segment", "type", "tenure_class"]], return_inverse=True
@@ -86,16 +90,16 @@ def rebase_values(values: dict[str, float], base_quarter: str | None) -> dict[st
     return {quarter: value * scale for quarter, value in values.items()}
 
 
-def compute_trend_points(session: Session) -> Iterator[dict[str, Any]]:
+def compute_trend_points(session: Session, priced_sales: PricedSales) -> Iterator[dict[str, Any]]:
     """Yield the TrendPoint rows of each slice that has sales, over the data set's quarters."""
     volumes = count_sales_by_cell(session)
     if not volumes:
         return
     quarters = range(min(map(min, volumes.values())), max(map(max, volumes.values())) + 1)
     labels = [format_quarter(get_month_date(quarter * 3)) for quarter in quarters]
-    dataset = session.scalar(select(Dataset))
+    dataset = get_dataset(session)
     is_complete = np.array([is_quarter_complete(quarter, dataset) for quarter in quarters])
-    statistics = compute_statistics_by_cell(session, quarters)
+    statistics = compute_statistics_by_cell(priced_sales, quarters)
     official_values = load_official_values(session)
 
     for market_slice in ALL_SLICES:
@@ -109,14 +113,20 @@ def compute_trend_points(session: Session) -> Iterator[dict[str, Any]]:
         rebased_values = rebase_values(
             official_values[market_slice.official_series], None if base is None else labels[base]
         )
-        for position, (quarter, label) in enumerate(zip(quarters, labels, strict=True)):
-            index_value = float(index_values[position])
+        for index, (quarter, label) in enumerate(zip(quarters, labels, strict=True)):
+            index_value = float(index_values[index])
             yield {
                 "slice_key": market_slice.key,
                 "quarter": label,
                 "volume": sum(cell_volumes.get(quarter, 0) for cell_volumes in slice_volumes),
                 "index_value": None if np.isnan(index_value) else index_value,
                 "official_index_value": rebased_values.get(label),
-                "is_partial": not is_complete[position],
-                "is_base": position == base,
+                "is_partial": not is_complete[index],
+                "is_base": index == base,
             }
+
+
+def rebuild_trends(session: Session, *, priced_sales: PricedSales) -> None:
+    """Replace the project volumes and the trend points of every slice."""
+    replace_project_volumes(session)
+    replace_rows(session, TrendPoint, list(compute_trend_points(session, priced_sales)))

@@ -2,10 +2,9 @@
 
 from typing import Annotated, get_args
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, Query, Request, Response
 
-from storeyline.database import DatabaseSession
-from storeyline.dataset.service import AsOfMonth
+from storeyline.dataset.reads import open_market
 from storeyline.metrics.periods import QUARTER_PATTERN
 from storeyline.projects.conditions import TypeFilter
 from storeyline.projects.models import Segment, TenureClass
@@ -28,30 +27,36 @@ async def parse_market_slice(
 RequestedSlice = Annotated[MarketSlice, Depends(parse_market_slice)]
 
 
-@router.get("")
-def get_trend(session: DatabaseSession, market_slice: RequestedSlice) -> TrendResponse:
+@router.get("", response_model=TrendResponse)
+def get_trend(request: Request, market_slice: RequestedSlice) -> Response:
     """The quarterly price index and sales volume of a slice, oldest first."""
-    return service.get_trend(session, market_slice=market_slice)
+    with open_market(request) as market:
+        return market.build_response(service.get_trend(market.session, market_slice=market_slice))
 
 
-@router.get("/summary")
-def list_segment_trends(session: DatabaseSession) -> ItemList[TrendResponse]:
+@router.get("/summary", response_model=ItemList[TrendResponse])
+def list_segment_trends(request: Request) -> Response:
     """The trend of condos and apartments in each market segment."""
-    trends = [
-        service.get_trend(session, market_slice=MarketSlice(segment, "nonLanded"))
-        for segment in get_args(Segment)
-    ]
-    return ItemList(items=trends, total_count=len(trends))
+    with open_market(request) as market:
+        trends = [
+            service.get_trend(market.session, market_slice=MarketSlice(segment, "nonLanded"))
+            for segment in get_args(Segment)
+        ]
+        return market.build_response(ItemList[TrendResponse](items=trends, total_count=len(trends)))
 
 
-@router.get("/drill")
+@router.get("/drill", response_model=DrillResponse)
 def list_quarter_projects(
-    session: DatabaseSession,
+    request: Request,
     market_slice: RequestedSlice,
-    as_of_month: AsOfMonth,
     quarter: Annotated[str, Query(pattern=QUARTER_PATTERN)],
-) -> DrillResponse:
+) -> Response:
     """The projects behind one quarter's volume, most sales first."""
-    return service.list_quarter_projects(
-        session, market_slice=market_slice, quarter=quarter, as_of_month=as_of_month
-    )
+    with open_market(request) as market:
+        body = service.list_quarter_projects(
+            market.session,
+            market_slice=market_slice,
+            quarter=quarter,
+            as_of_month=market.as_of_month,
+        )
+        return market.build_response(body)

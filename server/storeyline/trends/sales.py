@@ -68,6 +68,12 @@ class PricedSales:
     projects: Records
     sales: Records
 
+    def select_projects(self, is_selected: NDArray[np.bool_]) -> "PricedSales":
+        """Keep the projects for which `is_selected` is true, and their sales."""
+        sales = self.sales[is_selected[self.sales["project_index"]]]
+        sales["project_index"] = (np.cumsum(is_selected) - 1)[sales["project_index"]]
+        return PricedSales(self.projects[is_selected], sales)
+
     def get_project_sales(self, project_index: int) -> Records:
         # np.searchsorted would copy the strided field on every call.
         project_indexes = self.sales["project_index"]

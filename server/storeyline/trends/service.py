@@ -1,35 +1,49 @@
-"""Stores and reads market trends."""
+"""Reads the stored market trends."""
 
+from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import date
-from typing import Any, cast
+from typing import Any
 
-from sqlalchemy import Row, delete, insert, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from storeyline.dataset.reads import JsonObject
 from storeyline.metrics.periods import parse_quarter
-from storeyline.projects.conditions import build_project_conditions
+from storeyline.metrics.statistics import compute_change_pct
+from storeyline.projects.conditions import build_slice_condition, build_slice_parameters
 from storeyline.projects.models import Project
 from storeyline.projects.responses import compute_remaining_lease_years
-from storeyline.trends.blas import limit_blas_threads
 from storeyline.trends.models import ProjectVolume, TrendPoint
-from storeyline.trends.rebuild import compute_trend_points, insert_project_volumes
-from storeyline.trends.schemas import DrillProject, DrillResponse, TrendPointResponse, TrendResponse
+from storeyline.trends.schemas import TrendPointResponse, TrendResponse
 from storeyline.trends.slices import MarketSlice
 
 QUARTERS_PER_YEAR = 4
 
-DRILL_COLUMN_NAMES = [name for name in DrillProject.model_fields if hasattr(Project, name)]
-
-
-@limit_blas_threads()
-def rebuild_trends(session: Session) -> None:
-    """Replace the project volumes and the trend points of every slice."""
-    session.execute(delete(ProjectVolume))
-    insert_project_volumes(session)
-    session.execute(delete(TrendPoint))
-    if rows := list(compute_trend_points(session)):
-        session.execute(insert(TrendPoint).execution_options(render_nulls=True), rows)
+POINTS_QUERY = (
+    select(TrendPoint)
+    .where(TrendPoint.slice_key == bindparam("slice_key"))
+    .order_by(TrendPoint.quarter)
+)
+DRILL_QUERY = (
+    select(
+        ProjectVolume.volume,
+        Project.id,
+        Project.name,
+        Project.street,
+        Project.district,
+        Project.segment,
+        Project.type,
+        Project.tenure_class,
+        Project.lease_years,
+        Project.lease_start_year,
+    )
+    .join_from(Project, ProjectVolume, Project.id == ProjectVolume.project_id)
+    .where(
+        ProjectVolume.quarter_start == bindparam("quarter_start"), build_slice_condition(Project)
+    )
+    .order_by(ProjectVolume.volume.desc(), Project.name, Project.id)
+)
 
 
 def round_index(value: float | None) -> float | None:
@@ -40,16 +54,11 @@ def compute_year_change_pct(values: list[float | None]) -> float | None:
     """Compare the last of the quarterly `values` with the one a year before it."""
     if len(values) <= QUARTERS_PER_YEAR:
         return None
-    earlier, latest = values[-1 - QUARTERS_PER_YEAR], values[-1]
-    return None if earlier is None or latest is None else round((latest / earlier - 1) * 100, 2)
+    return compute_change_pct(values[-1], base=values[-1 - QUARTERS_PER_YEAR])
 
 
 def get_trend(session: Session, *, market_slice: MarketSlice) -> TrendResponse:
-    points = session.scalars(
-        select(TrendPoint)
-        .where(TrendPoint.slice_key == market_slice.key)
-        .order_by(TrendPoint.quarter)
-    ).all()
+    points = session.connection().execute(POINTS_QUERY, {"slice_key": market_slice.key}).all()
     complete_points = [point for point in points if not point.is_partial]
     slice_fields = asdict(market_slice)
     return TrendResponse(
@@ -75,32 +84,38 @@ def get_trend(session: Session, *, market_slice: MarketSlice) -> TrendResponse:
     )
 
 
-def build_drill_item(row: Row[*tuple[Any, ...]], *, as_of_month: date | None) -> dict[str, Any]:
-    """`row` holds the DRILL_COLUMN_NAMES columns of Project, then the volume."""
-    *values, volume = row
-    project = dict(zip(DRILL_COLUMN_NAMES, values, strict=True))
-    project["remaining_lease_years"] = compute_remaining_lease_years(
-        cast(Project, row), as_of_month
-    )
+def build_drill_item(row: Sequence[Any], *, as_of_month: date | None) -> JsonObject:
+    """Convert a row of DRILL_QUERY to a DrillRow body."""
+    volume, project_id, name, street, district, segment, property_type = row[:7]
+    tenure_class, lease_years, lease_start_year = row[7:]
+    project = {
+        "id": project_id,
+        "name": name,
+        "street": street,
+        "district": district,
+        "segment": segment,
+        "type": property_type,
+        "tenureClass": tenure_class,
+        "leaseYears": lease_years,
+        "leaseStartYear": lease_start_year,
+        "remainingLeaseYears": compute_remaining_lease_years(
+            lease_years, lease_start_year, as_of_month
+        ),
+    }
     return {"project": project, "volume": volume}
 
 
 def list_quarter_projects(
     session: Session, *, market_slice: MarketSlice, quarter: str, as_of_month: date | None
-) -> DrillResponse:
-    """List the projects of `market_slice` with sales in `quarter`, most sales first."""
-    conditions = build_project_conditions(
+) -> JsonObject:
+    """Return the DrillResponse body: the slice's projects with sales in `quarter`."""
+    parameters = build_slice_parameters(
         segment=market_slice.segment, type_filter=market_slice.type, tenure=market_slice.tenure
     )
-    # Plain rows, since loading Project objects would take most of the request's time.
-    rows = session.execute(
-        select(*(getattr(Project, name) for name in DRILL_COLUMN_NAMES), ProjectVolume.volume)
-        .join_from(Project, ProjectVolume, Project.id == ProjectVolume.project_id)
-        .where(ProjectVolume.quarter_start == parse_quarter(quarter), *conditions)
-        .order_by(ProjectVolume.volume.desc(), Project.name, Project.id)
-    ).all()
-    items = [build_drill_item(row, as_of_month=as_of_month) for row in rows]
-    total_volume = sum(item["volume"] for item in items)
-    return DrillResponse.model_validate(
-        {"items": items, "total_count": len(items), "total_volume": total_volume}
-    )
+    parameters["quarter_start"] = parse_quarter(quarter)
+    rows = session.connection().execute(DRILL_QUERY, parameters).all()
+    return {
+        "items": [build_drill_item(row, as_of_month=as_of_month) for row in rows],
+        "totalCount": len(rows),
+        "totalVolume": sum(row.volume for row in rows),
+    }

@@ -4,10 +4,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query
+from fastapi import APIRouter, FastAPI, Query, Request, Response
 
-from storeyline.database import DatabaseSession
-from storeyline.dataset.service import AsOfMonth
+from storeyline.dataset.reads import open_market
 from storeyline.error_handlers import describe_errors
 from storeyline.projects.service import get_project
 from storeyline.trends.blas import limit_blas_threads
@@ -29,19 +28,24 @@ async def limit_blas_threads_while_serving(_app: FastAPI) -> AsyncIterator[None]
 router = APIRouter(tags=["valuation"], lifespan=limit_blas_threads_while_serving)
 
 
-@router.get("/projects/{project_id}/estimate", responses=describe_errors(404))
+@router.get(
+    "/projects/{project_id}/estimate",
+    response_model=EstimateResponse,
+    responses=describe_errors(404),
+)
 def get_estimate(
-    session: DatabaseSession,
-    as_of_month: AsOfMonth,
+    request: Request,
     project_id: str,
     area_sqft: Annotated[float, Query(alias="areaSqft", ge=MIN_AREA_SQFT, le=MAX_AREA_SQFT)],
     floor: Annotated[int | None, Query(ge=MIN_FLOOR, le=MAX_FLOOR)] = None,
-) -> EstimateResponse:
+) -> Response:
     """A unit's estimated price and 80% range. With no floor, the project's typical floor."""
-    return service.get_estimate(
-        session,
-        project=get_project(session, project_id=project_id),
-        area_sqft=area_sqft,
-        floor=floor,
-        as_of_month=as_of_month,
-    )
+    with open_market(request) as market:
+        estimate = service.get_estimate(
+            market.session,
+            project=get_project(market.session, project_id=project_id),
+            area_sqft=area_sqft,
+            floor=floor,
+            as_of_month=market.as_of_month,
+        )
+        return market.build_response(estimate)

@@ -1,20 +1,17 @@
 """Price estimates from the stored sales."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import date
 
 import numpy as np
-from sqlalchemy import delete, insert, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from storeyline.dataset.models import Dataset
 from storeyline.metrics.periods import format_month
+from storeyline.metrics.statistics import convert_ratio_to_pct
 from storeyline.projects.models import Project, Transaction
 from storeyline.projects.responses import build_transaction_response
-from storeyline.trends.blas import limit_blas_threads
 from storeyline.trends.sales import (
-    PricedSales,
-    get_month_date,
     get_month_number,
     load_priced_sales,
 )
@@ -23,36 +20,7 @@ from storeyline.valuation.market_model import MarketModel
 from storeyline.valuation.models import MarketCoefficients, PriorPriceLevel
 from storeyline.valuation.project_model import ProjectModel
 from storeyline.valuation.schemas import ComparableSaleResponse, EstimateResponse
-from storeyline.valuation.snapshot import MarketSnapshot, fit_snapshot, replay_estimates
-
-
-def load_valuation_sales(session: Session) -> PricedSales:
-    return load_priced_sales(session, Project.type != "landed")
-
-
-@limit_blas_threads()
-def rebuild_valuation(session: Session) -> None:
-    """Replace the stored market model and prior price levels."""
-    session.execute(delete(MarketCoefficients))
-    session.execute(delete(PriorPriceLevel))
-    as_of_month = session.scalar(select(Dataset.as_of_month))
-    if as_of_month is None:
-        return
-    month = get_month_number(as_of_month)
-    priced_sales = load_valuation_sales(session)
-    snapshot = fit_snapshot(priced_sales, last_known_month=month, target_month=month)
-    if snapshot is None:
-        return
-    months = enumerate(snapshot.market.coefficients.tolist(), start=snapshot.market.first_month)
-    session.execute(
-        insert(MarketCoefficients),
-        [{"month": get_month_date(number), "coefficients": values} for number, values in months],
-    )
-    levels = zip(priced_sales.projects["id"], snapshot.prior_levels.tolist(), strict=True)
-    session.execute(
-        insert(PriorPriceLevel),
-        [{"project_id": project_id, "log_psf": log_psf} for project_id, log_psf in levels],
-    )
+from storeyline.valuation.snapshot import MarketSnapshot
 
 
 def load_project_model(session: Session, *, project: Project) -> ProjectModel | None:
@@ -78,11 +46,6 @@ def load_project_model(session: Session, *, project: Project) -> ProjectModel | 
     return snapshot.fit_project(0)
 
 
-def convert_factor_to_pct(factor: float) -> float:
-    # Adding 0.0 turns a negative zero into zero.
-    return round((factor - 1) * 100, 2) + 0.0
-
-
 def build_comparable_responses(
     session: Session, comparables: list[Comparable], *, project: Project, area_sqft: float
 ) -> list[ComparableSaleResponse]:
@@ -97,9 +60,9 @@ def build_comparable_responses(
             ComparableSaleResponse(
                 sale=build_transaction_response(sale, project=project),
                 weight_pct=round(comparable.weight * 100, 1),
-                date_adjustment_pct=convert_factor_to_pct(comparable.date_factor),
-                size_adjustment_pct=convert_factor_to_pct(comparable.size_factor),
-                floor_adjustment_pct=convert_factor_to_pct(comparable.floor_factor),
+                date_adjustment_pct=convert_ratio_to_pct(comparable.date_factor),
+                size_adjustment_pct=convert_ratio_to_pct(comparable.size_factor),
+                floor_adjustment_pct=convert_ratio_to_pct(comparable.floor_factor),
                 adjusted_psf=round(sale.psf * factor, 2),
                 adjusted_price=round(sale.psf * factor * area_sqft),
             )
@@ -151,20 +114,3 @@ def estimate_prices(
         area: result.price for area, result in results.items() if isinstance(result, Estimate)
     }
     return [prices.get(area) for area in areas_sqft]
-
-
-@limit_blas_threads()
-def estimate_past_sales(session: Session, *, transaction_ids: Collection[int]) -> dict[int, int]:
-    """Estimate each sale's price in its month, from sales of earlier months only.
-
-    The result maps a transaction id to a price, and omits the sales that have no estimate.
-    """
-    if not transaction_ids:
-        return {}
-    priced_sales = load_valuation_sales(session)
-    targets = priced_sales.sales[np.isin(priced_sales.sales["id"], list(transaction_ids))]
-    return {
-        int(sale["id"]): result.price
-        for sale, result in replay_estimates(priced_sales, targets=targets, lead_months=1)
-        if isinstance(result, Estimate)
-    }

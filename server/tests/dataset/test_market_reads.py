@@ -4,8 +4,12 @@ import pytest
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
-from storeyline.dataset.revalidation import compute_build_digest
+from storeyline.dataset.build import compute_build_digest
+from storeyline.projects.schemas import RentalContractResponse
 from storeyline.projects.service import get_project
+from storeyline.rankings.schemas import ScanResponse, ShortlistResponse
+from storeyline.schemas import ItemList
+from storeyline.trends.schemas import DrillResponse
 from tests.factories import (
     create_dataset,
     create_project,
@@ -33,8 +37,18 @@ QUERY_COUNTS = {
     "/compare?projectIds=a,b,c,d": 4,
     "/scan?lat=1.3&lng=103.8": 2,
     "/shortlist?preset=cheapDeals&maxPrice=3000000": 2,
+    "/trends": 2,
+    "/trends/summary": 4,
+    "/trends/drill?quarter=2026Q3": 2,
+    "/projects/a/estimate?areaSqft=1000": 6,
 }
-MARKET_URLS = [*QUERY_COUNTS, "/trends", "/projects/a/estimate?areaSqft=1000"]
+# The endpoints whose bodies are built without their response models.
+RESPONSE_MODELS = {
+    "/projects/a/rentals": ItemList[RentalContractResponse],
+    "/scan?lat=1.3&lng=103.8": ScanResponse,
+    "/shortlist?preset=cheapDeals&maxPrice=3000000": ShortlistResponse,
+    "/trends/drill?quarter=2026Q3": DrillResponse,
+}
 
 
 @pytest.fixture
@@ -82,7 +96,7 @@ def test_no_query_runs_per_row(client, executed_queries, url, expected_count):
 
 
 @pytest.mark.usefixtures("market")
-@pytest.mark.parametrize("url", MARKET_URLS)
+@pytest.mark.parametrize("url", QUERY_COUNTS)
 def test_current_etag_gets_304_after_one_query(client, executed_queries, url):
     etag = client.get(url).headers["ETag"]
     executed_queries.clear()
@@ -91,6 +105,15 @@ def test_current_etag_gets_304_after_one_query(client, executed_queries, url):
 
     assert (response.status_code, response.content, response.headers["ETag"]) == (304, b"", etag)
     assert len(executed_queries) == 1
+
+
+@pytest.mark.usefixtures("market")
+@pytest.mark.parametrize(("url", "model"), RESPONSE_MODELS.items())
+def test_body_has_exactly_the_fields_of_its_response_model(client, url, model):
+    body = client.get(url).json()
+
+    assert body["items"]
+    assert model.model_validate(body).model_dump(mode="json", by_alias=True) == body
 
 
 @pytest.mark.usefixtures("market")

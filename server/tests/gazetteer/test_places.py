@@ -25,13 +25,25 @@ def search_places(session, client):
         ("tao nan", "Tao Nan School", "primarySchool"),
         ("tanglin halt", "Tanglin Halt", "subzone"),
         ("tampnies", "Tampines", "planningArea"),
+        ("saint hilda", "St. Hilda's Primary School", "primarySchool"),
         ("09", "Postal sector 09", "postalSector"),
+        ("0989", "Postal sector 09", "postalSector"),
     ],
 )
 def test_best_match_comes_first(search_places, text, name, kind):
     place = search_places(text)[0]
 
     assert (place["name"], place["kind"]) == (name, kind)
+
+
+def test_places_are_found_before_the_first_import(client):
+    assert client.get("/places?q=orchard").json()["items"][0]["name"] == "Orchard"
+
+
+def test_project_is_found_by_its_street(session, search_places):
+    create_project(session, name="Queens Peak", street="Dundee Road")
+
+    assert [place["name"] for place in search_places("dundee rd")] == ["Queens Peak"]
 
 
 def test_located_projects_follow_the_places(session, search_places):

@@ -31,6 +31,11 @@ def search_names(session, client):
         ("The Sail @ Marina Bay", "sail marina"),
         ("Kings Ville", "kingsville"),
         ("Parktown Residence", "town"),
+        ("Stirling Residences", "the stirling condo"),
+        ("Treasure at Tampines", "tresure at tampines"),
+        ("St Regis Residences", "saint regis"),
+        ("8 Saint Thomas", "st. thomas"),
+        ("Mount Sophia Suites", "mt sophia"),
     ],
 )
 def test_name_matches_however_it_is_typed(session, search_names, name, text):
@@ -137,3 +142,46 @@ def test_postal_code_lists_the_nearest_projects(session, search_names):
     create_project(session, name="Near", district=19, lat=1.351, lng=103.9)
 
     assert search_names("148960") == ["Near", "Far"]
+
+
+def test_short_text_does_not_match_inside_a_word(session, search_names):
+    create_project(session, name="Sycamore Tree")
+
+    assert search_names("amo") == []
+
+
+def test_optional_word_does_not_count_towards_a_typo(session, search_names):
+    create_project(session, name="The Sail")
+    create_project(session, name="The Silver Fir")
+
+    assert search_names("the sail") == ["The Sail"]
+
+
+@pytest.mark.parametrize("text", ["D9", "d 09", "district 9"])
+def test_district_lists_its_projects_by_volume(session, search_names, text):
+    create_project(session, name="Low volume", district=9)
+    create_sales(session, create_project(session, name="Traded", district=9))
+    create_project(session, name="Other district", district=10)
+
+    assert search_names(text) == ["Traded", "Low volume"]
+
+
+def test_incomplete_postal_code_lists_its_sector(session, search_names):
+    create_project(session, name="In district 3", district=3)
+    create_project(session, name="Other district", district=4)
+
+    assert search_names("1489") == ["In district 3"]
+
+
+def test_name_that_starts_with_digits_precedes_an_incomplete_postal_code(session, search_names):
+    create_project(session, name="148 Example", district=4)
+    create_project(session, name="In district 3", district=3)
+
+    assert search_names("148") == ["148 Example"]
+
+
+def test_place_that_names_no_project_lists_the_projects_around_it(session, search_names):
+    create_project(session, name="Near", lat=1.3516, lng=103.8493)
+    create_project(session, name="Far")
+
+    assert search_names("bishan mrt") == ["Near"]
