@@ -20,7 +20,7 @@ const shiftMonth = (month, monthCount) =>
 const describeShortage = (count, noun, period) => {
   const amount =
     count === 0 ? `No ${noun}s` : `Only ${formatCount(count, noun)}`;
-  return `${amount} in ${formatPeriod(period)}. It takes at least ${MIN_RECORD_COUNT}.`;
+  return `${amount} in ${formatPeriod(period)}. At least ${MIN_RECORD_COUNT} are needed.`;
 };
 
 const explainMissingPrice = metrics =>

@@ -11,11 +11,13 @@ import {
   getProjectIcon,
   joinParts,
 } from '../../domain/labels';
+import { useLayout } from '../../hooks/useLayout';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useProjectSearch } from '../../hooks/useProjectSearch';
 
 export const SearchSuggestions = ({ searchText }) => {
   const query = useProjectSearch(searchText);
+  const { isPhone } = useLayout();
   const openProject = useOpenProject();
 
   const handlePress = project => {
@@ -35,7 +37,7 @@ export const SearchSuggestions = ({ searchText }) => {
         <ProjectRow
           key={index}
           project={project}
-          icon={getProjectIcon(project)}
+          icon={!isPhone && getProjectIcon(project)}
           detail={joinParts([project.street, describeProject(project)])}
           hasDivider={index > 0}
           testID="suggestion"

@@ -49,6 +49,7 @@ const SalesTable = ({ sales }) => {
 /** The transactions behind one project's row in a trend's quarter. */
 export const QuarterSalesScreen = ({ route }) => {
   const { projectId, quarter } = route.params;
+  const { isPhone } = useLayout();
   const openProject = useOpenProject();
   const projectPath = buildProjectPath(projectId);
   const [projectQuery, salesQuery] = useMarketQueries([
@@ -66,7 +67,7 @@ export const QuarterSalesScreen = ({ route }) => {
         saleCount
           ? `${saleCount} in ${formatQuarter(quarter)}`
           : formatQuarter(quarter),
-        project && describeProject(project),
+        project && !isPhone && describeProject(project),
       ])}
       actions={[
         {

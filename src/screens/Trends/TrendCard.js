@@ -12,7 +12,7 @@ import { formatQuarter } from '../../domain/dates';
 import { formatNumber } from '../../domain/format';
 import { INDEX_SERIES, OFFICIAL_SERIES } from '../../domain/trendGeometry';
 import { useLayout } from '../../hooks/useLayout';
-import { TrendChart } from './TrendChart';
+import { describePoint, TrendChart } from './TrendChart';
 
 const IndexDialog = ({ onClose }) => (
   <Dialog title="About the price index" onClose={onClose}>
@@ -61,6 +61,16 @@ const IndexHeadline = ({ trend }) => {
   );
 };
 
+/** Replaces the tooltip on a phone, where it would cover the line. */
+const SelectedPointCaption = ({ point }) => {
+  const { title, detail } = describePoint(point);
+  return (
+    <AppText variant="label" color={palette.action}>
+      {detail} · {title}
+    </AppText>
+  );
+};
+
 const listLegendItems = points =>
   [
     points.some(point => point.indexValue !== null) && INDEX_SERIES,
@@ -91,11 +101,13 @@ export const TrendCard = ({ trend, selectedPoint, onQuarterChange }) => {
         />
       </View>
       <TrendChart
+        hasTooltip={!isPhone}
         points={trend.items}
         selectedPoint={selectedPoint}
         onQuarterChange={onQuarterChange}
         style={isWide ? styles.fill : narrowChartStyle}
       />
+      {isPhone && <SelectedPointCaption point={selectedPoint} />}
       <ChartLegend items={listLegendItems(trend.items)} />
       {isExplained && <IndexDialog onClose={() => setIsExplained(false)} />}
     </Card>

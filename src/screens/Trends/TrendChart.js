@@ -14,7 +14,7 @@ import { joinParts } from '../../domain/labels';
 import { buildTrendGeometry, INDEX_SERIES } from '../../domain/trendGeometry';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 
-const describePoint = point => ({
+export const describePoint = point => ({
   title: joinParts([
     `Index ${formatNumber(point.indexValue, 1)}`,
     point.officialIndexValue !== null &&
@@ -45,7 +45,13 @@ const VolumeBar = ({ bar, isSelected }) => {
   );
 };
 
-const TrendPlot = ({ points, selectedPoint, onQuarterChange, size }) => {
+const TrendPlot = ({
+  hasTooltip,
+  points,
+  selectedPoint,
+  onQuarterChange,
+  size,
+}) => {
   const { index, volume, bars, slotWidth } = useMemo(
     () => buildTrendGeometry({ points, ...size }),
     [points, size],
@@ -107,15 +113,17 @@ const TrendPlot = ({ points, selectedPoint, onQuarterChange, size }) => {
           />
         )}
       </Svg>
-      <ChartTooltip
-        point={{
-          left: selectedBar.center,
-          top: tooltipTop,
-        }}
-        size={size}
-        isAbove={isMarkerHigh}
-        {...describePoint(selectedPoint)}
-      />
+      {hasTooltip && (
+        <ChartTooltip
+          point={{
+            left: selectedBar.center,
+            top: tooltipTop,
+          }}
+          size={size}
+          isAbove={isMarkerHigh}
+          {...describePoint(selectedPoint)}
+        />
+      )}
       <ChartTouchArea onTouch={handleTouch} />
     </>
   );
