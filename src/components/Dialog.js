@@ -17,8 +17,8 @@ const MAX_DIALOG_WIDTH = 560;
 
 /**
  * A centred dialog, or a bottom sheet on a phone. It is open while it is mounted.
- * With `hasUnsavedInput`, a tap outside does not close it. To wait until iOS has removed it, set
- * `isVisible` to false and unmount it in `onDismiss`.
+ * With `hasUnsavedInput`, a tap outside does not close it; with `isBusy`, nothing does.
+ * To wait until iOS has removed it, set `isVisible` to false and unmount it in `onDismiss`.
  */
 export const Dialog = ({
   title,
@@ -26,6 +26,7 @@ export const Dialog = ({
   onClose,
   actions,
   hasUnsavedInput = false,
+  isBusy = false,
   isVisible = true,
   onDismiss,
   children,
@@ -43,12 +44,12 @@ export const Dialog = ({
       aria-label={title}
       visible={isVisible}
       onDismiss={onDismiss}
-      onRequestClose={onClose}
+      onRequestClose={() => !isBusy && onClose()}
     >
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={hasUnsavedInput ? undefined : onClose}
+        onPress={hasUnsavedInput || isBusy ? undefined : onClose}
         style={styles.scrim}
       />
       <KeyboardAvoidingView
@@ -76,7 +77,12 @@ export const Dialog = ({
                 <AppText variant="caption">{subtitle}</AppText>
               )}
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton
+              icon="close"
+              label="Close"
+              isDisabled={isBusy}
+              onPress={onClose}
+            />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"

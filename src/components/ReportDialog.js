@@ -4,7 +4,9 @@ import { useMemo, useState } from 'react';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDataset } from '../hooks/useDataset';
+import { useDialogHandoff } from '../hooks/useDialogHandoff';
 import { usePreparedBy } from '../hooks/usePreparedBy';
+import { useReportFiles } from '../hooks/useReportFiles';
 import { useServices } from '../hooks/useServices';
 import { useUnit } from '../hooks/useUnit';
 import { buildReport, renderReport } from '../reports/buildReport';
@@ -13,7 +15,7 @@ import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 import { NoticeBanner } from './NoticeBanner';
 import { ReportFields } from './reports/ReportFields';
-import { ReportProgress, ReportReadyDialog } from './reports/ReportStatus';
+import { ReportProgress, ReportReady } from './reports/ReportStatus';
 import { ReportSummary } from './reports/ReportSummary';
 
 /**
@@ -22,6 +24,7 @@ import { ReportSummary } from './reports/ReportSummary';
  */
 export const ReportDialog = ({ content, savedAt, draft, onClose }) => {
   const { adapters, reports } = useServices();
+  const { openReport, shareReport } = useReportFiles();
   const unit = useUnit();
   const dataset = useDataset().data;
   const preparedBy = usePreparedBy();
@@ -47,48 +50,70 @@ export const ReportDialog = ({ content, savedAt, draft, onClose }) => {
     onSubmit: values => runAction(() => createPdf(values)),
   });
 
-  if (storedReport) {
-    return (
-      <ReportReadyDialog report={storedReport} onClose={() => onClose(null)} />
-    );
-  }
-  const closeDialog = () => !isBusy && onClose(form.values);
-  const actions = (
-    <>
-      <ActionButton label="Cancel" variant="neutral" onPress={closeDialog} />
-      <ActionButton
-        label={errorMessage ? 'Try again' : 'Create PDF'}
-        icon="file-pdf-box"
-        onPress={form.submitForm}
-      />
-    </>
-  );
+  const closeDialog = () => onClose(storedReport ? null : form.values);
+  const { closeAndRun, dialogProps } = useDialogHandoff(closeDialog);
 
+  const formStep = {
+    hasUnsavedInput: form.dirty,
+    actions: (
+      <>
+        <ActionButton label="Cancel" variant="neutral" onPress={closeDialog} />
+        <ActionButton
+          label={errorMessage ? 'Try again' : 'Create PDF'}
+          icon="file-pdf-box"
+          onPress={form.submitForm}
+        />
+      </>
+    ),
+    children: (
+      <>
+        {errorMessage && (
+          <NoticeBanner
+            tone="loss"
+            icon="alert-circle-outline"
+            title="The PDF was not created"
+            message={errorMessage}
+          />
+        )}
+        <ReportSummary report={report} savedAt={savedAt} />
+        <ReportFields form={form} preparedBy={preparedBy} />
+      </>
+    ),
+  };
+  const progressStep = {
+    isBusy: true,
+    children: <ReportProgress report={report} />,
+  };
+  const readyStep = storedReport && {
+    title: 'Your PDF is ready',
+    actions: (
+      <>
+        <ActionButton
+          label="Share"
+          icon="share-variant-outline"
+          variant="secondary"
+          onPress={() => closeAndRun(() => shareReport(storedReport))}
+        />
+        <ActionButton
+          label="Open"
+          icon="open-in-new"
+          onPress={() => closeAndRun(() => openReport(storedReport))}
+        />
+      </>
+    ),
+    children: <ReportReady report={storedReport} />,
+  };
+  const step = readyStep ?? (isBusy ? progressStep : formStep);
+
+  // One Dialog serves every step, so that iOS never has to swap two modals.
   return (
     isFocused && (
       <Dialog
         title="PDF report"
-        hasUnsavedInput={form.dirty}
-        actions={!isBusy && actions}
         onClose={closeDialog}
-      >
-        {isBusy ? (
-          <ReportProgress report={report} />
-        ) : (
-          <>
-            {errorMessage && (
-              <NoticeBanner
-                tone="loss"
-                icon="alert-circle-outline"
-                title="The PDF was not created"
-                message={errorMessage}
-              />
-            )}
-            <ReportSummary report={report} savedAt={savedAt} />
-            <ReportFields form={form} preparedBy={preparedBy} />
-          </>
-        )}
-      </Dialog>
+        {...dialogProps}
+        {...step}
+      />
     )
   );
 };

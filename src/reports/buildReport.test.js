@@ -222,6 +222,28 @@ describe('a comparison report', () => {
     ).toContain('No figures for: Cedar Park (needs connection).');
   });
 
+  test('repeats no colour within a price chart', () => {
+    const content = buildCompareContent({
+      metricsByName: Object.fromEntries(
+        range(20).map(index => [`Alder ${index}`, {}]),
+      ),
+    });
+    // Rows 0 and 10 share a colour, and have the longest series.
+    [0, 10].forEach(index =>
+      content.rows[index].quarterlyPsf.push({
+        quarter: '2026Q3',
+        medianPsf: 2100,
+      }),
+    );
+    const colorCounts = renderHtml(content)
+      .match(/<svg.*?<\/svg>/gs)
+      .map(
+        chart =>
+          new Set(chart.match(/stroke="#\w+"(?=\s+stroke-width="2")/g)).size,
+      );
+    expect(colorCounts).toEqual([5, 5, 5, 5]);
+  });
+
   test('does not highlight a gain that the unit mix distorts', () => {
     const metricsByName = {
       Alder: { capitalGainPct: 30, hasUnitMixChanged: true },

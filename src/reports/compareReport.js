@@ -71,12 +71,11 @@ const renderOmittedRows = rows =>
     `No figures for: ${rows.map(row => `${row.name} (${describeRow(row).toLowerCase()})`).join('; ')}.`,
   );
 
-/** Paper cannot hide a line, so the projects are spread over as many charts as stay legible. */
+/** Spreads the lines over several charts, in portfolio order so that no chart repeats a colour. */
 const renderPriceCharts = (rows, unit) => {
-  const groups = splitIntoGroups(
-    buildPriceSeries(rows, unit),
-    MAX_UNCROWDED_ROW_COUNT,
-  );
+  const groups = splitIntoGroups(rows, MAX_UNCROWDED_ROW_COUNT)
+    .map(groupRows => buildPriceSeries(groupRows, unit))
+    .filter(series => series.length > 0);
   return groups.map((series, index) =>
     renderSection(
       {
@@ -142,7 +141,7 @@ const renderBody = ({ rows: allRows, measureKeys }, period, unit) => {
       rows,
       unit,
     }),
-    renderPriceCharts(rows, unit),
+    renderPriceCharts(allRows, unit),
     hasSeveralRows &&
       renderBarCharts(
         measureKeys.filter(key => key !== 'price'),

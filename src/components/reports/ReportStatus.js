@@ -1,12 +1,8 @@
-import { useState } from 'react';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { palette, radii, shadows, spacing } from '../../constants/tokens';
 import { formatByteSize } from '../../domain/format';
-import { useReportFiles } from '../../hooks/useReportFiles';
-import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
-import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
 import { ReportThumbnail } from './ReportThumbnail';
 
@@ -40,52 +36,14 @@ export const ReportProgress = ({ report }) => (
   />
 );
 
-/** Offers to open or share a stored `report`, and closes before it does either. */
-export const ReportReadyDialog = ({ report, onClose }) => {
-  const { openReport, shareReport } = useReportFiles();
-  const [pendingOperation, setPendingOperation] = useState(null);
-
-  const closeAndRun = operation => {
-    onClose();
-    operation(report);
-  };
-  // iOS cannot present a viewer or a share sheet until the modal has been dismissed.
-  const startOperation = operation =>
-    Platform.OS === 'ios'
-      ? setPendingOperation(() => operation)
-      : closeAndRun(operation);
-
-  return (
-    <Dialog
-      title="Your PDF is ready"
-      isVisible={pendingOperation === null}
-      onDismiss={() => pendingOperation && closeAndRun(pendingOperation)}
-      onClose={onClose}
-      actions={
-        <>
-          <ActionButton
-            label="Share"
-            icon="share-variant-outline"
-            variant="secondary"
-            onPress={() => startOperation(shareReport)}
-          />
-          <ActionButton
-            label="Open"
-            icon="open-in-new"
-            onPress={() => startOperation(openReport)}
-          />
-        </>
-      }
-    >
-      <ReportStatus
-        role="status"
-        report={report}
-        badge={<Icon name="check-circle" size={32} color={palette.gain} />}
-        message={`${formatByteSize(report.sizeBytes)} · Kept in Reports, under More`}
-      />
-    </Dialog>
-  );
-};
+export const ReportReady = ({ report }) => (
+  <ReportStatus
+    role="status"
+    report={report}
+    badge={<Icon name="check-circle" size={32} color={palette.gain} />}
+    message={`${formatByteSize(report.sizeBytes)} · Kept in Reports, under More`}
+  />
+);
 
 const styles = StyleSheet.create({
   status: {

@@ -2,15 +2,14 @@ import { sum } from 'd3-array';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { ConfirmActionDialog } from '../../components/ConfirmActionDialog';
-import { EmptyState } from '../../components/EmptyState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { spacing } from '../../constants/tokens';
 import { formatByteSize, formatCount } from '../../domain/format';
 import { useReportFiles } from '../../hooks/useReportFiles';
 import { useReports } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
+import { NoReports } from './NoReports';
 import { ReportCard } from './ReportCard';
 
 const MAX_WIDTH = 920;
@@ -18,7 +17,7 @@ const MAX_WIDTH = 920;
 const describeStorage = reports =>
   `${formatCount(reports.length, 'PDF')} · ${formatByteSize(sum(reports, report => report.sizeBytes))} on this device`;
 
-export const ReportsScreen = ({ navigation }) => {
+export const ReportsScreen = () => {
   const services = useServices();
   const reports = useReports();
   const { openReport, shareReport } = useReportFiles();
@@ -30,6 +29,7 @@ export const ReportsScreen = ({ navigation }) => {
       title="Reports"
       subtitle={hasReports && describeStorage(reports)}
       maxWidth={MAX_WIDTH}
+      isScrollable={!hasReports}
     >
       {hasReports ? (
         <FlatList
@@ -46,18 +46,7 @@ export const ReportsScreen = ({ navigation }) => {
           contentContainerStyle={styles.listContent}
         />
       ) : (
-        <Card style={styles.emptyCard}>
-          <EmptyState
-            icon="file-pdf-box"
-            title="No reports yet"
-            message="Tap PDF on a project, tower view, price check, scan, shortlist or comparison. The report is kept here, ready to open or share."
-            action={{
-              label: 'Find a project',
-              icon: 'magnify',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
-            }}
-          />
-        </Card>
+        <NoReports />
       )}
       {reportToDelete && (
         <ConfirmActionDialog
@@ -77,5 +66,4 @@ const styles = StyleSheet.create({
   // The margin and padding leave room for the cards' shadows.
   list: { margin: -spacing.xs },
   listContent: { gap: spacing.md, padding: spacing.xs },
-  emptyCard: { flex: 1 },
 });

@@ -34,7 +34,7 @@ const renderOneReport = async ({
 
 test('without reports it says how to create one', async () => {
   await renderReports(await createTestDevice({ routes }));
-  expect(screen.getByText(/^Tap PDF on a project/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Look for the PDF button/)).toBeOnTheScreen();
 });
 
 test('a report shows its title, date and size', async () => {

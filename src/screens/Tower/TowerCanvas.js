@@ -96,6 +96,7 @@ export const TowerCanvas = ({
         unit={unit}
       />
       <ScrollView
+        role="group"
         tabIndex={0}
         onLayout={handleLayout}
         onScroll={event =>
@@ -108,6 +109,7 @@ export const TowerCanvas = ({
         <FloorLabels floors={grid.floors} rowPitch={geometry.rowPitch} />
         <ScrollView
           horizontal
+          role="group"
           tabIndex={0}
           bounces={false}
           onScroll={handleHorizontalScroll}
