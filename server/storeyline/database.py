@@ -4,7 +4,8 @@ from collections.abc import AsyncIterator, Callable
 from typing import Annotated, TypeVar
 
 from fastapi import Depends
-from sqlalchemy import URL, Engine, MetaData, create_engine, exc, make_url
+from sqlalchemy import URL, Engine, MetaData, create_engine, event, exc, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.orm import DeclarativeBase, Session
 from starlette.concurrency import run_in_threadpool
 from starlette.requests import HTTPConnection, Request
@@ -48,9 +49,15 @@ def build_connection_url(database_url: str) -> URL:
     return url.set(drivername="postgresql", query={**CONNECTION_DEFAULTS, **url.query})
 
 
+def disable_jit(connection: DBAPIConnection, _record: object) -> None:
+    """On a large data set, PostgreSQL would spend longer compiling a ranking than running it."""
+    connection.cursor().execute("SET jit = off")
+    connection.commit()
+
+
 def create_database_engine(database_url: str) -> Engine:
     """Create a psycopg 3 engine from a plain `postgresql://` URL."""
-    return create_engine(
+    engine = create_engine(
         build_connection_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
@@ -58,6 +65,8 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine, "connect", disable_jit)
+    return engine
 
 
 async def open_session(request: Request) -> AsyncIterator[Session]:

@@ -95,3 +95,7 @@ def test_more_requests_than_threads_and_connections_all_succeed(client, mailbox)
     responses = run_concurrently(lambda _: client.get("/portfolios", headers=headers), range(120))
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_connections_run_without_jit_compilation(session):
+    assert session.scalar(text("SHOW jit")) == "off"

@@ -50,6 +50,11 @@ class ProjectMetrics(ProjectPeriodKey, Located, Base):
     deal_discount_pct: Mapped[float | None]
     deal_vs_estimate_pct: Mapped[float | None]
     is_deal_confirmed: Mapped[bool | None]
+    # The extremes of the period's priced sales.
+    min_price: Mapped[int | None] = mapped_column(BigInteger)
+    max_price: Mapped[int | None] = mapped_column(BigInteger)
+    min_area_sqft: Mapped[float | None]
+    max_area_sqft: Mapped[float | None]
 
 
 class MetricsDocument(ProjectPeriodKey, Base):

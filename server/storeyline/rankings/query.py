@@ -1,6 +1,5 @@
 """Builds the one SQL statement behind a scan or a shortlist."""
 
-import math
 from collections.abc import Callable, Sequence
 from functools import cache
 from operator import ge, le
@@ -8,7 +7,6 @@ from typing import Any
 
 from sqlalchemy import (
     ARRAY,
-    BigInteger,
     ColumnElement,
     Double,
     FromClause,
@@ -22,7 +20,6 @@ from sqlalchemy import (
     bindparam,
     cast,
     desc,
-    exists,
     func,
     null,
     select,
@@ -30,7 +27,7 @@ from sqlalchemy import (
 )
 
 from storeyline.gazetteer.distance import build_chord, build_radius_condition
-from storeyline.metrics.models import MetricsDocument, ProjectMetrics, SizePrices
+from storeyline.metrics.models import MetricsDocument, ProjectMetrics
 from storeyline.metrics.statistics import MIN_RECORD_COUNT
 from storeyline.projects.conditions import (
     build_optional_condition,
@@ -38,11 +35,10 @@ from storeyline.projects.conditions import (
     build_slice_parameters,
 )
 from storeyline.rankings.parameters import Order, Preset, Rank, RankingCriteria
+from storeyline.rankings.sale_filter import build_matching_sales, build_sale_condition
 
 MAX_ROW_COUNT = 100
 MAX_UNDERVALUED_PCT = -10
-# Above any price or area, and within a bigint.
-UNBOUNDED = 2**62
 
 PERIOD = bindparam("period", type_=Integer)
 CHORD = build_chord(ProjectMetrics)
@@ -62,19 +58,6 @@ SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
     "discount": [ProjectMetrics.is_deal_confirmed, ProjectMetrics.deal_discount_pct],
     "vsEstimate": [ProjectMetrics.deal_vs_estimate_pct],
 }
-
-# The matching prices of a SizePrices row are those at these 1-based indexes, inclusive.
-FIRST_PRICE_INDEX = (
-    func.width_bucket(bindparam("min_price", type_=BigInteger) - 1, SizePrices.prices) + 1
-)
-LAST_PRICE_INDEX = func.width_bucket(bindparam("max_price", type_=BigInteger), SizePrices.prices)
-HAS_MATCHING_SALE = and_(
-    SizePrices.period_months == PERIOD,
-    SizePrices.area_sqft.between(
-        bindparam("min_area_sqft", type_=Double), bindparam("max_area_sqft", type_=Double)
-    ),
-    FIRST_PRICE_INDEX <= LAST_PRICE_INDEX,
-)
 
 
 def build_bound_condition(
@@ -111,8 +94,7 @@ def compute_min_volume(criteria: RankingCriteria, preset: Preset | None) -> int:
 
 
 def build_filter_parameters(criteria: RankingCriteria, preset: Preset | None) -> dict[str, object]:
-    """Return the bound parameters of MEETS_FILTERS and HAS_MATCHING_SALE."""
-    max_price, max_area_sqft = criteria.max_price, criteria.max_area_sqft
+    """Return the bound parameters of MEETS_FILTERS."""
     return {
         **build_slice_parameters(
             segment=criteria.segment, type_filter=criteria.type, tenure=criteria.tenure
@@ -125,11 +107,6 @@ def build_filter_parameters(criteria: RankingCriteria, preset: Preset | None) ->
         "max_vs_district_pct": MAX_UNDERVALUED_PCT if preset == "undervalued" else None,
         # Only a project with a deal has a discount.
         "min_discount_pct": 0 if preset == "cheapDeals" else None,
-        "min_price": math.ceil(criteria.min_price or 0),
-        "max_price": UNBOUNDED if max_price is None else math.floor(max_price),
-        # Areas are stored to 2 decimals. Rounding lets a size converted from m² match itself.
-        "min_area_sqft": round(criteria.min_area_sqft or 0, 2),
-        "max_area_sqft": UNBOUNDED if max_area_sqft is None else round(max_area_sqft, 2),
     }
 
 
@@ -155,9 +132,7 @@ def build_ranking_query(
     if has_radius:
         conditions.append(build_radius_condition(ProjectMetrics))
     if has_sale_filter:
-        conditions.append(
-            exists().where(SizePrices.project_id == ProjectMetrics.project_id, HAS_MATCHING_SALE)
-        )
+        conditions.append(build_sale_condition())
     # Materialized, because under a LIMIT the planner would sort every row to start fast.
     matches = (
         select(
@@ -190,13 +165,5 @@ def build_ranking_query(
     )
     if not has_sale_filter:
         return query
-    matching_sales = (
-        select(
-            func.sum(LAST_PRICE_INDEX - FIRST_PRICE_INDEX + 1).label("sale_count"),
-            func.min(SizePrices.prices[FIRST_PRICE_INDEX]).label("min_price"),
-            func.max(SizePrices.prices[LAST_PRICE_INDEX]).label("max_price"),
-        )
-        .where(SizePrices.project_id == top.c.project_id, HAS_MATCHING_SALE)
-        .lateral()
-    )
+    matching_sales = build_matching_sales(top.c.project_id)
     return query.join(matching_sales, true()).add_columns(matching_sales)

@@ -20,6 +20,7 @@ from storeyline.rankings.parameters import (
     ShortlistParameters,
 )
 from storeyline.rankings.query import build_filter_parameters, build_ranking_query
+from storeyline.rankings.sale_filter import build_sale_parameters
 
 PRESET_RANKS: dict[Preset | None, Rank] = {
     None: "volume",
@@ -67,7 +68,12 @@ def rank_projects(
         rank=rank,
         order=order,
     )
-    parameters = {**build_filter_parameters(criteria, preset), **(circle or {}), "period": period}
+    parameters = {
+        **build_filter_parameters(criteria, preset),
+        **build_sale_parameters(criteria),
+        **(circle or {}),
+        "period": period,
+    }
     rows = market.session.connection().execute(query, parameters).all()
     start_month, end_month = format_period_bounds(market.as_of_month, period)
     return {

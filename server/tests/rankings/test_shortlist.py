@@ -1,9 +1,16 @@
+import itertools
 from datetime import date
 
 import pytest
 
 from storeyline.projects.models import SQFT_PER_SQM
-from tests.factories import create_project, create_rentals, create_sale, create_sales
+from tests.factories import (
+    create_project,
+    create_rentals,
+    create_sale,
+    create_sales,
+    publish_dataset,
+)
 
 EARLIER_MONTH = date(2025, 1, 1)
 
@@ -132,6 +139,29 @@ def test_price_filter_needs_a_priced_sale_in_the_period(session, list_names, ove
     create_sale(session, create_project(session), price=1_000_000, **overrides)
 
     assert list_names("/shortlist", maxPrice=1_500_000) == []
+
+
+def test_price_and_size_filters_agree_with_the_sales_for_any_bounds(session, client):
+    sales = [(500, 1_000_000), (1000, 3_000_000), (1500, 2_000_000)]
+    project = create_project(session)
+    for area_sqft, price in sales:
+        create_sale(session, project, area_sqft=area_sqft, price=price)
+    publish_dataset(session)
+    area_ranges = itertools.combinations([0, 750, 1250, 2000], 2)
+    price_ranges = itertools.combinations([0, 1_500_000, 2_500_000, 4_000_000], 2)
+
+    for (min_area, max_area), (min_price, max_price) in itertools.product(
+        area_ranges, price_ranges
+    ):
+        url = (
+            f"/shortlist?minAreaSqft={min_area}&maxAreaSqft={max_area}"
+            f"&minPrice={min_price}&maxPrice={max_price}"
+        )
+        is_expected = any(
+            min_area <= area <= max_area and min_price <= price <= max_price
+            for area, price in sales
+        )
+        assert client.get(url).json()["totalCount"] == is_expected, url
 
 
 def test_row_summarizes_the_matching_sales(session, read_ranking):
