@@ -23,7 +23,7 @@ from storeyline.gazetteer.matching import (
 )
 from storeyline.gazetteer.models import Place, ProjectSearchEntry
 from storeyline.gazetteer.places import find_sector_centre
-from storeyline.gazetteer.schemas import PlaceResponse
+from storeyline.gazetteer.schemas import STATION_KINDS, PlaceResponse
 from storeyline.imports.names import format_title
 from storeyline.metrics.models import MetricsDocument
 from storeyline.metrics.periods import Period
@@ -146,7 +146,9 @@ def iterate_project_queries(
     ):
         yield PROJECTS_BY_TEXT, parameters
     if place is None:
-        for named_place in find_places_by_name(session, text).items[:1]:
+        if places := find_places_by_name(session, text).items:
+            # A planning area's centroid can be far from the town of that name; its station is not.
+            named_place = next((item for item in places if item.kind in STATION_KINDS), places[0])
             circle = build_position(named_place.lat, named_place.lng)
             circle["max_chord"] = convert_radius_to_chord(PLACE_RADIUS_KM)
             yield PROJECTS_IN_RADIUS_BY_VOLUME, circle

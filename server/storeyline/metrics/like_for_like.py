@@ -8,9 +8,10 @@ import numpy as np
 from storeyline.metrics.periods import WINDOW_MONTHS
 from storeyline.metrics.records import BandRent, Sale, compute_band_midpoint
 from storeyline.metrics.statistics import MIN_RECORD_COUNT, Median, compute_median
+from storeyline.valuation.market_model import PRIOR_LOG_AREA_SLOPE, PRIOR_LOG_FLOOR_SLOPE
 
-# Typical slopes of log psf on log area and on log(floor + FLOOR_OFFSET).
-PRIOR_SLOPES = np.array([-0.09, 0.075])
+# The slopes of log psf on log area and on log(floor + FLOOR_OFFSET).
+PRIOR_SLOPES = np.array([PRIOR_LOG_AREA_SLOPE, PRIOR_LOG_FLOOR_SLOPE])
 FLOOR_OFFSET = 3
 # Ridge penalties: the variance of a sale's log psf over the variance of a slope between projects.
 PRIOR_WEIGHTS = np.diag([0.05**2 / 0.08**2, 0.05**2 / 0.04**2])

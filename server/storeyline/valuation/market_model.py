@@ -123,18 +123,16 @@ class MarketRegression:
 
     def sum_design_by_project(self, weights: FloatArray) -> FloatArray:
         """Return the weighted sum of the design matrix's rows for each project."""
-        # A cell is a run of sales of one project in one month.
-        cell_keys = self.month_indexes * self.project_count + self.project_indexes
-        cell_starts = np.flatnonzero(np.diff(cell_keys, prepend=-1))
-        cells = (self.project_indexes[cell_starts], self.month_indexes[cell_starts])
-        shape = (self.project_count, len(self.month_slices))
-        return np.hstack(
-            [
-                sparse.coo_array((np.add.reduceat(feature * weights, cell_starts), cells), shape)
-                @ curves
-                for feature, curves in zip(self.features, self.feature_curves, strict=True)
-            ]
+        # One entry per sale; a product adds up the entries of the same project and month.
+        by_project_and_month = sparse.coo_array(
+            (weights, (self.project_indexes, self.month_indexes)),
+            (self.project_count, len(self.month_slices)),
         )
+        sums = []
+        for feature, curves in zip(self.features, self.feature_curves, strict=True):
+            by_project_and_month.data = feature * weights
+            sums.append(by_project_and_month @ curves)
+        return np.hstack(sums)
 
     def fit_coefficients(self, weights: FloatArray) -> FloatArray:
         """Solve the weighted normal equations with the project effects eliminated."""

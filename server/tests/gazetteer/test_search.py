@@ -180,8 +180,8 @@ def test_name_that_starts_with_digits_precedes_an_incomplete_postal_code(session
     assert search_names("148") == ["148 Example"]
 
 
-def test_place_that_names_no_project_lists_the_projects_around_it(session, search_names):
-    create_project(session, name="Near", lat=1.3516, lng=103.8493)
-    create_project(session, name="Far")
+def test_place_that_names_no_project_lists_the_projects_around_its_station(session, search_names):
+    create_project(session, name="Near", lat=1.2945, lng=103.806)
+    create_project(session, name="Far", lat=1.35)
 
-    assert search_names("bishan mrt") == ["Near"]
+    assert search_names("queenstown") == ["Near"]
