@@ -81,8 +81,8 @@ def _open_transaction() -> Iterator[Session]:
         _exit_with_error(str(error))
     except (OperationalError, psycopg.OperationalError) as error:
         _exit_with_error(f"database error: {getattr(error, 'orig', error)}")
-    except ProgrammingError as error:
-        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+    except (ProgrammingError, psycopg.ProgrammingError) as error:
+        if not isinstance(getattr(error, "orig", error), UndefinedTable | UndefinedColumn):
             raise
         _exit_with_error("the database schema is out of date; run `alembic upgrade head`")
     finally:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from storeyline.accounts.service import delete_expired_credentials
 from storeyline.database import create_database_engine
 from storeyline.imports.job_runner import run_queued_jobs
+from storeyline.imports.jobs import delete_abandoned_uploads
 from storeyline.imports.task_queue import (
     RUN_IMPORTS_TASK,
     create_celery_app,
@@ -37,6 +38,7 @@ def delete_expired_rows() -> None:
     with Session(engine) as session, session.begin():
         delete_expired_credentials(session)
         delete_delivered_messages(session)
+        delete_abandoned_uploads(session, upload_directory=settings.upload_directory)
 
 
 app.task(run_queued_imports, name=RUN_IMPORTS_TASK)

@@ -150,6 +150,8 @@ def _expand_year(text: str, *, has_day: bool) -> int:
     year = int(text)
     if len(text) == 4:
         return year
+    if len(text) == 1:
+        raise InvalidValueError("expected a year of two or four digits")
     # Only REALIS, whose dates have days, reaches back to the 1990s.
     return 1900 + year if has_day and 1900 + year >= FIRST_RECORD_YEAR else 2000 + year
 

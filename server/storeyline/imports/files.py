@@ -135,8 +135,11 @@ def _read_json(path: Path, layout: Layout) -> TextTable:
 
 
 def _read_csv(path: Path, header: spreadsheets.Header, delimiter: str) -> TextTable:
-    rows = spreadsheets.iterate_csv_rows(decode_file(path), delimiter, is_strict=True)
-    return spreadsheets.collect_columns(header, rows)
+    text = decode_file(path)
+    rows = spreadsheets.iterate_csv_rows(text, delimiter, is_strict=True)
+    return spreadsheets.collect_columns(
+        header, rows, may_end_mid_row=not text.endswith(("\r", "\n"))
+    )
 
 
 def _read_sheet(path: Path, header: spreadsheets.Header, sheet_name: str) -> TextTable:

@@ -1,7 +1,9 @@
 """The state of upload jobs. It lives in a table, because the default broker never redelivers."""
 
 import shutil
+import time
 import uuid
+from contextlib import suppress
 from pathlib import Path
 
 from sqlalchemy import ColumnElement, func, select, update
@@ -13,6 +15,9 @@ from storeyline.imports.models import ImportJob
 from storeyline.imports.schemas import ImportJobResponse, ImportOptions
 
 INTERRUPTED_MESSAGE = "The worker stopped or lost the database. Nothing was changed; upload again."
+ABANDONED_UPLOAD_SECONDS = 24 * 60 * 60
+# The hexadecimal form of a UUID, so that nothing else in the upload directory is deleted.
+_JOB_DIRECTORY_PATTERN = "[0-9a-f]" * 32
 
 
 def create_job(
@@ -64,3 +69,15 @@ def fail_jobs(session: Session, condition: ColumnElement[bool], *, error: str) -
     )
     for directory in session.scalars(statement):
         shutil.rmtree(directory, ignore_errors=True)
+
+
+def delete_abandoned_uploads(session: Session, *, upload_directory: Path) -> None:
+    """Delete the old directories that no unfinished job owns, which a killed process leaves."""
+    unfinished = select(ImportJob.directory).where(ImportJob.state.in_(("queued", "running")))
+    owned_names = {Path(directory).name for directory in session.scalars(unfinished)}
+    for directory in upload_directory.glob(_JOB_DIRECTORY_PATTERN):
+        # The API deletes the directory of a failed upload at any time.
+        with suppress(FileNotFoundError):
+            age_seconds = time.time() - directory.stat().st_mtime
+            if directory.name not in owned_names and age_seconds > ABANDONED_UPLOAD_SECONDS:
+                shutil.rmtree(directory, ignore_errors=True)

@@ -13,6 +13,10 @@ from storeyline.imports.schemas import FileSummary
 MAX_REMOVED_PERCENT = 5
 
 
+def exceeds_removal_limit(removed_count: int, scope_row_count: int) -> bool:
+    return removed_count * 100 > scope_row_count * MAX_REMOVED_PERCENT
+
+
 class Comparison(Generic[RecordT]):
     """Pairs records in successive passes; `stored` and `incoming` hold the unpaired ones."""
 
@@ -50,7 +54,7 @@ class ChangeSet(Generic[RecordT]):
         self.skipped_count = 0
 
     def check_removals(self, file_name: str, scope_row_count: int) -> None:
-        if len(self.removed) * 100 > scope_row_count * MAX_REMOVED_PERCENT:
+        if exceeds_removal_limit(len(self.removed), scope_row_count):
             raise ImportFailedError(
                 f"{file_name}: would remove {len(self.removed):,} of the {scope_row_count:,} "
                 f"stored rows in its scope, over the limit of {MAX_REMOVED_PERCENT}%. Download "

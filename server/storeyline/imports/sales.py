@@ -6,9 +6,11 @@ from sqlalchemy import ColumnElement
 
 from storeyline.imports import snapshots
 from storeyline.imports.context import ImportContext
+from storeyline.imports.errors import ImportFailedError
 from storeyline.imports.identities import assign_projects, find_incomplete_projects
 from storeyline.imports.layouts import REALIS_CSV
-from storeyline.imports.matching import ChangeSet, Comparison
+from storeyline.imports.matching import ChangeSet, Comparison, exceeds_removal_limit
+from storeyline.imports.models import SalesSnapshot
 from storeyline.imports.records import Sale, load_records, match_any
 from storeyline.imports.renames import resolve_renames
 from storeyline.imports.sale_rows import (
@@ -41,31 +43,32 @@ def load_sales_snapshot(context: ImportContext, table: Table, summary: FileSumma
 
     snapshot = snapshots.describe_snapshot(sales)
     newer = snapshots.list_newer_snapshots(snapshot, snapshots.load_snapshots(context.session))
+    is_stored = snapshots.is_snapshot_stored(context.session, snapshot)
+    stored, sales = _align_with_stored(context, sales, summary, adopts_names=not newer)
     if newer:
-        summary.notes.append(
-            "This snapshot is older than one already imported, so it only supplies earlier months."
-        )
-    stored = _load_stored_sales(context, sales)
-    sales = resolve_renames(context, stored, sales, summary, adopts_names=not newer)
+        _check_older_snapshot(context, stored, sales, summary, snapshot=snapshot, newer=newer)
     authority = snapshots.assign_authority(snapshot, newer)
     incomplete_projects = find_incomplete_projects(context.registry, table)
     changes = _compare_snapshot(stored, sales, authority)
     changes.removed = [
         sale for sale in changes.removed if sale.project_id not in incomplete_projects
     ]
+    if is_stored and not changes.added and not changes.replaced:
+        # The file was imported before, so the other sales of its last month came from downloads.
+        changes.removed = [sale for sale in changes.removed if sale.month != last_month]
     if not context.options.allow_removals:
         scope = [s for s in stored if authority.get((s.district, s.month)) is Authority.REPLACE]
         changes.check_removals(summary.name, len(scope))
     changes.write_changes(context.session, summary)
-    snapshots.save_snapshot(context.session, snapshot)
+    if not is_stored:
+        context.session.add(snapshot)
 
 
 def load_sales_download(context: ImportContext, table: Table, summary: FileSummary) -> None:
     """Add the sales of a filtered download, outside the months that a snapshot completes."""
     expand_composite_columns(table)
     sales = build_sales(table, assign_projects(context.registry, table))
-    stored = _load_stored_sales(context, sales)
-    sales = resolve_renames(context, stored, sales, summary, adopts_names=False)
+    stored, sales = _align_with_stored(context, sales, summary, adopts_names=False)
     changes = ChangeSet(Sale)
     comparison = Comparison(stored, sales)
     if table.layout is REALIS_CSV:
@@ -83,6 +86,17 @@ def load_sales_download(context: ImportContext, table: Table, summary: FileSumma
     changes.write_changes(context.session, summary)
 
 
+def _align_with_stored(
+    context: ImportContext, sales: list[Sale], summary: FileSummary, *, adopts_names: bool
+) -> tuple[list[Sale], list[Sale]]:
+    """Return the stored sales and `sales`, both with one id for each renamed project."""
+    stored = _load_stored_sales(context, sales)
+    if ids := resolve_renames(context, stored, sales, summary, adopts_names=adopts_names):
+        sales = [s._replace(project_id=ids.get(s.project_id, s.project_id)) for s in sales]
+        stored = _load_stored_sales(context, sales)
+    return stored, sales
+
+
 def _load_stored_sales(context: ImportContext, sales: Sequence[Sale]) -> list[Sale]:
     """Load the sales in the months of `sales` that share a district or a project with them."""
     months = {sale.month for sale in sales}
@@ -94,6 +108,38 @@ def _load_stored_sales(context: ImportContext, sales: Sequence[Sale]) -> list[Sa
     )
     # Among identical sales, those with unit details are paired first and so are not removed.
     return sorted(stored, key=lambda sale: not has_unit_details(sale))
+
+
+def _check_older_snapshot(
+    context: ImportContext,
+    stored: Sequence[Sale],
+    sales: Sequence[Sale],
+    summary: FileSummary,
+    *,
+    snapshot: SalesSnapshot,
+    newer: Sequence[SalesSnapshot],
+) -> None:
+    """A truncated file also ranks as older, but unlike an older one it lacks whole projects."""
+    summary.notes.append(
+        "This snapshot is older than one already imported: it ends earlier, or has fewer sales "
+        "in the same last month. It only supplies earlier months."
+    )
+    complete = snapshots.list_complete_months([snapshot])
+    project_ids = {sale.project_id for sale in sales}
+    scope = [sale for sale in stored if (sale.district, sale.month) in complete]
+    missing_count = sum(sale.project_id not in project_ids for sale in scope)
+    if not exceeds_removal_limit(missing_count, len(scope)):
+        return
+    cause = (
+        f"{missing_count:,} of the {len(scope):,} stored sales in its complete months belong to "
+        "projects that it lacks, so it is probably truncated. Download the file again"
+    )
+    has_same_last_month = any(other.last_month == snapshot.last_month for other in newer)
+    if has_same_last_month and not context.options.allow_removals:
+        raise ImportFailedError(
+            f"{summary.name}: {cause}, or pass --allow-removals to import it as an older snapshot"
+        )
+    summary.notes.append(f"{cause}.")
 
 
 def _get_published_fields(sale: Sale) -> Hashable:

@@ -39,15 +39,14 @@ def load_snapshots(session: Session) -> Sequence[SalesSnapshot]:
     return session.scalars(select(SalesSnapshot)).all()
 
 
-def save_snapshot(session: Session, snapshot: SalesSnapshot) -> None:
+def is_snapshot_stored(session: Session, snapshot: SalesSnapshot) -> bool:
     stored = select(SalesSnapshot).filter_by(
         first_month=snapshot.first_month,
         last_month=snapshot.last_month,
         districts=snapshot.districts,
         last_month_sale_counts=snapshot.last_month_sale_counts,
     )
-    if session.scalar(stored) is None:
-        session.add(snapshot)
+    return session.scalar(stored) is not None
 
 
 def list_newer_snapshots(

@@ -6,6 +6,7 @@ import sys
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
+from operator import itemgetter
 
 from storeyline.imports.errors import UnreadableFileError
 from storeyline.imports.layouts import TABULAR_LAYOUTS, Layout
@@ -96,39 +97,54 @@ def check_header(header: Header) -> None:
             )
 
 
-def collect_columns(header: Header, rows: Iterable[NumberedRow]) -> TextTable:
+def collect_columns(
+    header: Header, rows: Iterable[NumberedRow], *, may_end_mid_row: bool = False
+) -> TextTable:
     """Collect the rows below `header`, without empty rows, repeated headers and footnotes."""
-    columns: dict[str, list[str]] = {field: [] for field in header.cell_indexes}
-    targets = [(columns[field], indexes[0]) for field, indexes in header.cell_indexes.items()]
+    pick_cells = itemgetter(*(indexes[0] for indexes in header.cell_indexes.values()))
     width = len(header.cells)
+    picked_cells: list[str] = []
     line_numbers: list[int] = []
-    table = TextTable(columns, lambda index: f"line {line_numbers[index]}")
+    table = TextTable({}, lambda index: f"line {line_numbers[index]}")
     # Trailing rows with text in the first cell only.
     footnotes: list[str] = []
+    is_short_row = False
     for line_number, cells in rows:
         if line_number <= header.line_number or cells == header.cells:
             continue
-        if "".join(cells[1:]).strip():
+        if any(map(str.strip, cells[1:])):
             footnotes.clear()
-        elif cells and cells[0].strip(" \t\x1a"):
-            footnotes.append(f"Ignored the note on line {line_number}: {quote_value(cells[0])}.")
-        else:
+        elif not cells or not cells[0].strip(" \t\x1a"):
             continue
-        if len(cells) < width:
+        elif max(map(cells[0].count, DELIMITERS)) >= len(header.cell_indexes) - 1:
+            footnotes.clear()
+            table.row_errors[len(line_numbers)] = (
+                "the whole record is in one cell; use the header's delimiter, "
+                "or import the file as downloaded"
+            )
+        else:
+            footnotes.append(f"Ignored the note on line {line_number}: {quote_value(cells[0])}.")
+        is_short_row = len(cells) < width
+        if is_short_row:
             cells = [*cells, *[""] * (width - len(cells))]
-        elif "".join(cells[width:]).strip():
+        elif len(cells) > width and any(map(str.strip, cells[width:])):
             table.row_errors[len(line_numbers)] = (
                 f"{len(cells)} cells under a header of {width}; quote values that hold a delimiter"
             )
         line_numbers.append(line_number)
-        for column, index in targets:
-            column.append(sys.intern(cells[index]))
+        picked_cells += map(sys.intern, pick_cells(cells))
 
-    # In a two-column layout, a row with one cell is an incomplete record.
-    table.notes = footnotes if len(header.layout.columns) > 2 else []
+    # In a two-column layout, or with no record above it, a row with one cell is a partial record.
+    if len(header.layout.columns) > 2 and len(footnotes) < len(line_numbers):
+        table.notes = footnotes
     row_count = len(line_numbers) - len(table.notes)
-    for layout_column in header.layout.columns:
-        del columns.setdefault(layout_column.field, [""] * row_count)[row_count:]
+    if may_end_mid_row and is_short_row and not table.notes:
+        table.row_errors.setdefault(row_count - 1, "the file ends inside this row; it is truncated")
+    field_count = len(header.cell_indexes)
+    for offset, field in enumerate(header.cell_indexes):
+        table.cells[field] = picked_cells[offset : row_count * field_count : field_count]
+    for column in header.layout.columns:
+        table.cells.setdefault(column.field, [""] * row_count)
     return table
 
 

@@ -107,6 +107,9 @@ def parse_floor_range(text: str) -> tuple[int | None, int | None]:
     if text.lower() in _EMPTY_VALUES:
         return None, None
     floors = [_parse_floor(part) for part in _RANGE_SEPARATOR.split(text, maxsplit=1)]
+    # A single or descending value is a band that was cut off. Only B1 to B5 descends.
+    if len(floors) == 1 or floors[0] > floors[1] > 0:
+        raise InvalidValueError("expected a band of floors, such as 06 to 10")
     return min(floors), max(floors)
 
 

@@ -57,6 +57,24 @@ def test_a_download_adds_only_outside_the_complete_months_of_a_snapshot(importer
     assert summary.skipped_count == 3
 
 
+def test_importing_a_snapshot_again_keeps_what_a_download_added_to_its_last_month(importer):
+    contents = build_sales_json(SNAPSHOT), build_sales_csv([SaleRow(month=6, price=900_000)])
+    importer.import_files(*contents)
+
+    assert not importer.import_files(*contents).has_changes
+
+
+def test_the_next_snapshot_removes_a_downloaded_sale_that_it_lacks(importer):
+    importer.import_files(
+        build_sales_json(SNAPSHOT), build_sales_csv([SaleRow(month=6, price=900_000)])
+    )
+    next_snapshot = [*SNAPSHOT, SaleRow(month=7)]
+
+    importer.import_file(build_sales_json(next_snapshot), allow_removals=True)
+
+    assert importer.count_prices() == count_prices(next_snapshot)
+
+
 def test_a_download_adds_in_a_district_that_no_snapshot_covers(importer):
     importer.import_file(build_sales_json(SNAPSHOT))
 

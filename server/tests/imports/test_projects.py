@@ -94,6 +94,33 @@ def test_a_renamed_project_is_recognized_by_its_sales(importer):
     assert len(importer.list_sales()) == 6
 
 
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_rentals_json([LeaseRow(project="NEW COURT")]),
+        build_sales_csv(build_monthly_sales(6, 6, project="NEW COURT")),
+    ],
+    ids=["rentals", "sales download"],
+)
+def test_a_rename_is_recognized_after_another_file_used_the_new_name(importer, content):
+    importer.import_file(build_sales_json(build_monthly_sales(1, 5)))
+    importer.import_file(content)
+
+    importer.import_file(build_sales_json(build_monthly_sales(2, 6, project="NEW COURT")))
+
+    assert list_names(importer) == [("example-court", "New Court")]
+    assert len(importer.list_sales()) == 6
+
+
+def test_neighbours_that_both_have_the_same_sales_stay_apart(importer):
+    twin_sales = build_monthly_sales(1, 3, project="OTHER COURT")
+    importer.import_file(build_sales_json(build_monthly_sales(1, 3) + twin_sales))
+
+    importer.import_file(build_sales_csv(twin_sales))
+
+    assert len(importer.list_projects()) == 2
+
+
 def test_an_older_file_does_not_restore_a_former_name(importer):
     importer.import_file(build_sales_json(build_monthly_sales(2, 6, project="NEW COURT")))
 
@@ -135,6 +162,14 @@ def test_an_alias_corrects_a_spelling_in_every_later_snapshot(importer, publishe
     importer.import_files(join_lines(ALIASES_HEADER, f"{published_name},VERDE COURT"), snapshot)
 
     assert [name for _, name in list_names(importer)] == ["Verde Court"]
+
+
+def test_an_alias_from_the_displayed_name_repairs_a_damaged_one(importer):
+    importer.import_file(build_sales_json([SaleRow(project="ENCHANT\ufffd")]))
+
+    importer.import_file(join_lines(ALIASES_HEADER, "Enchant,Enchanté"))
+
+    assert list_names(importer) == [("enchant", "Enchanté")]
 
 
 def test_an_alias_applies_to_later_files(importer):

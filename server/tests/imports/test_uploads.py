@@ -1,6 +1,7 @@
 """The upload endpoints, with jobs run in the test's process."""
 
 import asyncio
+import os
 import uuid
 
 import pytest
@@ -9,7 +10,9 @@ from fastapi.testclient import TestClient
 from storeyline.application import create_app
 from storeyline.errors import PayloadTooLargeError
 from storeyline.imports.job_runner import run_queued_jobs
+from storeyline.imports.jobs import create_job, delete_abandoned_uploads
 from storeyline.imports.limits import MAX_FILE_BYTES, MEGABYTE
+from storeyline.imports.schemas import ImportOptions
 from storeyline.imports.uploads import MAX_FILE_COUNT, store_upload
 from tests.imports.builders import LeaseRow, SaleRow, build_rentals_csv, build_sales_json
 from tests.support import build_settings
@@ -173,3 +176,17 @@ def test_a_job_takes_its_options_from_the_query(run_job, isolated_client):
 
     assert job["summary"]["isDryRun"]
     assert isolated_client.get("/projects/example-court").status_code == 404
+
+
+def test_only_an_old_upload_with_no_job_is_deleted_as_abandoned(session, tmp_path):
+    abandoned, queued, recent = (tmp_path / uuid.uuid4().hex for _ in range(3))
+    unrelated = tmp_path / "backups"
+    for directory in (abandoned, queued, unrelated):
+        directory.mkdir()
+        os.utime(directory, (0, 0))
+    recent.mkdir()
+    create_job(session, directory=queued, file_names=["a.csv"], options=ImportOptions())
+
+    delete_abandoned_uploads(session, upload_directory=tmp_path)
+
+    assert set(tmp_path.iterdir()) == {queued, recent, unrelated}
