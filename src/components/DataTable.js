@@ -32,6 +32,7 @@ export const DataTable = ({
   emptyContent,
 }) => {
   const listRef = useRef(null);
+  const shownRowsRef = useRef(rows);
   const hasLeadingContent = Boolean(leadingContent);
   const hasHeaderRow = !renderRow && rows.length > 0;
   const items = useMemo(
@@ -40,8 +41,9 @@ export const DataTable = ({
   );
 
   useEffect(() => {
-    if (!hasLeadingContent) {
+    if (!hasLeadingContent && rows !== shownRowsRef.current) {
       listRef.current.scrollToOffset({ offset: 0, animated: false });
+      shownRowsRef.current = rows;
     }
   }, [rows, hasLeadingContent]);
 
@@ -97,7 +99,7 @@ export const DataTable = ({
       }
       // Android's view clipping crashes with sticky headers.
       removeClippedSubviews={false}
-      initialNumToRender={12}
+      initialNumToRender={9}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       style={styles.list}

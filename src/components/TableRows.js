@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// A figure cannot wrap, so its growth is limited to what its column holds.
+const MAX_CELL_FONT_SCALE = 1.2;
+
 const ORDER_NAMES = { asc: 'ascending', desc: 'descending' };
 
 const getCellStyle = column => [
@@ -72,27 +75,34 @@ export const TableHeaderRow = ({
   </View>
 );
 
-const renderCellContent = (column, row, index) => {
+const renderText = (column, text, style) => (
+  <AppText
+    key={column.key}
+    variant={column.isStrong ? 'numberStrong' : 'number'}
+    align={column.align}
+    maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+    style={style}
+  >
+    {text}
+  </AppText>
+);
+
+/** A plain text cell is one element, since rows are the bulk of what a table renders. */
+const renderCell = (column, row, index) => {
   const content = column.renderCell(row, index);
-  return isValidElement(content) ? (
-    content
-  ) : (
-    <AppText
-      variant={column.isStrong ? 'numberStrong' : 'number'}
-      align={column.align}
-    >
-      {content}
-    </AppText>
-  );
+  if (isValidElement(content) || column.isHighlighted) {
+    return (
+      <View key={column.key} style={getCellStyle(column)}>
+        {isValidElement(content) ? content : renderText(column, content)}
+      </View>
+    );
+  }
+  return renderText(column, content, [getCellStyle(column), styles.textCell]);
 };
 
 export const TableRow = memo(
   ({ columns, row, index, onPress, renderRowAction, testID }) => {
-    const cells = columns.map(column => (
-      <View key={column.key} style={getCellStyle(column)}>
-        {renderCellContent(column, row, index)}
-      </View>
-    ));
+    const cells = columns.map(column => renderCell(column, row, index));
     return (
       <View style={styles.row} testID={testID}>
         {onPress ? (
@@ -146,6 +156,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: spacing.sm,
   },
+  textCell: { alignSelf: 'center' },
   rightCell: { alignItems: 'flex-end' },
   highlightedCell: { backgroundColor: palette.tile },
   title: {

@@ -1,6 +1,5 @@
 import { formatSaleDate } from '../domain/dates';
 import {
-  formatArea,
   formatAreaValue,
   formatPriceRate,
   formatSaleFloor,
@@ -47,12 +46,12 @@ const buildPhoneColumns = unit => [
   },
   {
     key: 'area',
-    title: 'Area',
+    title: getAreaUnitLabel(unit),
     align: 'right',
-    flex: 1.2,
+    flex: 0.95,
     renderCell: sale => (
       <TwoLineCell
-        title={formatArea(sale.areaSqft, unit)}
+        title={formatAreaValue(sale.areaSqft, unit)}
         detail={sale.floorFrom !== null && formatSaleFloor(sale)}
         align="right"
         isStrong={false}
@@ -86,14 +85,14 @@ export const buildSaleColumns = ({ unit, isPhone }) =>
       key: 'price',
       title: 'Price',
       align: 'right',
-      flex: 1.3,
+      flex: isPhone ? 1.55 : 1.3,
       renderCell: sale => formatSgd(sale.price),
     },
     {
       key: 'psf',
       title: unit,
       align: 'right',
-      flex: 0.9,
+      flex: 1,
       isStrong: true,
       renderCell: sale => formatPriceRate(sale.psf, unit),
     },

@@ -24,7 +24,11 @@ const describeShortage = (count, noun, period) => {
 };
 
 const explainMissingPrice = metrics =>
-  describeShortage(metrics.pricedSaleCount, 'sale', metrics);
+  describeShortage(
+    metrics.pricedSaleCount,
+    metrics.volume > metrics.pricedSaleCount ? 'comparable sale' : 'sale',
+    metrics,
+  );
 
 const explainMissingRent = metrics =>
   describeShortage(metrics.rentalCount, 'lease', metrics);
@@ -130,7 +134,10 @@ export const MEASURES = {
     formatValue: formatChange,
     explanation:
       'The capital gain once differences in size and floor between the earlier and later sales are taken out.',
-    explainMissing: explainMissingGain,
+    explainMissing: (metrics, project) =>
+      project.areaBasis === 'land'
+        ? 'These homes sell by land area, so size and floor cannot be taken out.'
+        : explainMissingGain(metrics),
   },
   matchedYield: {
     field: 'matchedYieldPct',

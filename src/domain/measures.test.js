@@ -45,3 +45,10 @@ test('a land-basis project has no yield because of its area basis', () => {
     explainMissingMeasure('yield', buildMetrics(), { areaBasis: 'land' }),
   ).toContain('land area');
 });
+
+test('a land-basis project has no like-for-like gain because of its area basis', () => {
+  const metrics = buildMetrics({ adjustedGainPct: null });
+  expect(
+    explainMissingMeasure('adjustedGain', metrics, { areaBasis: 'land' }),
+  ).toContain('land area');
+});

@@ -53,3 +53,9 @@ export const describeDistrictPosition = (metrics, project) =>
 /** The `sizeBands` and `bedroomRents` of one period in a project's breakdown. */
 export const findPeriodBreakdown = (breakdown, periodMonths) =>
   breakdown.periods.find(period => period.periodMonths === periodMonths);
+
+/** The monthly rent of a home at the median price, or undefined without a yield. */
+export const getTypicalRent = ({ medianPrice, matchedYieldPct, yieldPct }) =>
+  yieldPct === null
+    ? undefined
+    : Math.round((medianPrice * (matchedYieldPct ?? yieldPct)) / 100 / 12);

@@ -5,7 +5,7 @@ export const CELL_GAP = 4;
 const MIN_CELL_PITCH = 48;
 const MIN_ROW_PITCH = 16;
 const MAX_ROW_PITCH = 84;
-const MIN_COLUMN_PITCH = 66;
+const MIN_COLUMN_PITCH = 64;
 const MAX_COLUMN_PITCH = 200;
 const REGION_SIZE = 280;
 

@@ -11,9 +11,9 @@ export const NO_SALE_COLORS = {
   backgroundColor: palette.track,
 };
 
-/** The metrics of the shortest period that has a median price, or null. */
+/** The metrics of the shortest period that has a median price, or null. Takes query results. */
 export const findReferenceMetrics = metricsByPeriod =>
-  PERIOD_MONTHS_OPTIONS.map(period => metricsByPeriod[period]).find(
+  PERIOD_MONTHS_OPTIONS.map(period => metricsByPeriod[period].data).find(
     metrics => metrics?.medianPsf,
   ) ?? null;
 

@@ -19,9 +19,9 @@ test('a sale takes the middle step when there is no median', () => {
 
 test('the reference is the shortest period that has a median', () => {
   const metricsByPeriod = {
-    12: { medianPsf: null },
-    24: { medianPsf: 2100 },
-    60: { medianPsf: 1900 },
+    12: { data: { medianPsf: null } },
+    24: { data: { medianPsf: 2100 } },
+    60: { data: { medianPsf: 1900 } },
   };
   expect(findReferenceMetrics(metricsByPeriod).medianPsf).toBe(2100);
 });

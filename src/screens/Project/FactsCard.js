@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -7,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { formatDistance } from '../../domain/format';
 import { listProjectFacts } from '../../domain/projectFacts';
 
-export const FactsCard = ({ project, station, style }) => {
+export const FactsCard = memo(({ project, station, style }) => {
   const navigation = useNavigation();
   return (
     <Card style={style}>
@@ -35,7 +36,7 @@ export const FactsCard = ({ project, station, style }) => {
       )}
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   facts: { flexGrow: 1, justifyContent: 'space-around', marginVertical: -6 },

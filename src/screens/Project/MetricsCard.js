@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -40,35 +41,31 @@ const MedianPrice = ({ project, metrics }) => {
   );
 };
 
-export const MetricsCard = ({
-  project,
-  query,
-  periodMonths,
-  onPeriodChange,
-  style,
-}) => {
-  const renderMetrics = metrics => {
-    const tileProps = { project, metrics };
+export const MetricsCard = memo(
+  ({ project, query, periodMonths, onPeriodChange, style }) => {
+    const renderMetrics = metrics => {
+      const tileProps = { project, metrics };
+      return (
+        <>
+          <MedianPrice {...tileProps} />
+          <MetricTileGrid>
+            {KEY_MEASURE_KEYS.map(key => (
+              <MeasureTile key={key} {...tileProps} measureKey={key} />
+            ))}
+          </MetricTileGrid>
+        </>
+      );
+    };
     return (
-      <>
-        <MedianPrice {...tileProps} />
-        <MetricTileGrid>
-          {KEY_MEASURE_KEYS.map(key => (
-            <MeasureTile key={key} {...tileProps} measureKey={key} />
-          ))}
-        </MetricTileGrid>
-      </>
+      <Card style={style}>
+        <PeriodControl value={periodMonths} onChange={onPeriodChange} />
+        <RequestState query={query} skeleton={<MetricsSkeleton />}>
+          {renderMetrics}
+        </RequestState>
+      </Card>
     );
-  };
-  return (
-    <Card style={style}>
-      <PeriodControl value={periodMonths} onChange={onPeriodChange} />
-      <RequestState query={query} skeleton={<MetricsSkeleton />}>
-        {renderMetrics}
-      </RequestState>
-    </Card>
-  );
-};
+  },
+);
 
 const styles = StyleSheet.create({
   priceRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },

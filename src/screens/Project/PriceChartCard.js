@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ChartLegend } from '../../components/charts/ChartLegend';
@@ -11,13 +11,17 @@ import { PRICE_CHART_LEGEND } from '../../domain/projectText';
 import { getAreaUnitLabel } from '../../domain/units';
 import { useUnit } from '../../hooks/useUnit';
 
+const NO_SALES = [];
+
 const formatTick = value => formatSgd(value);
 
 export const PriceChartCard = ({ sales, filters }) => {
   const unit = useUnit();
+  // The chart follows the table by a frame, so that a tab or filter responds at once.
+  const chartSales = useDeferredValue(sales, NO_SALES);
   const { series, dots } = useMemo(
-    () => buildPriceChart(sales, unit),
-    [sales, unit],
+    () => buildPriceChart(chartSales, unit),
+    [chartSales, unit],
   );
   const title = `Price per ${getAreaUnitLabel(unit)}`;
 
@@ -39,22 +43,25 @@ export const PriceChartCard = ({ sales, filters }) => {
       accessory={filters}
       style={styles.card}
     >
-      {dots.length > 0 && (
-        <LineChart
-          series={series}
-          dots={dots}
-          formatY={formatTick}
-          describePoint={describePoint}
-          summary={describeLatestPoint()}
-          style={styles.chart}
-        />
-      )}
-      {series.length > 0 && <ChartLegend items={PRICE_CHART_LEGEND} />}
+      <View style={sales.some(sale => sale.isPriced) && styles.chartArea}>
+        {dots.length > 0 && (
+          <LineChart
+            series={series}
+            dots={dots}
+            formatY={formatTick}
+            describePoint={describePoint}
+            summary={describeLatestPoint()}
+            style={styles.chart}
+          />
+        )}
+        {series.length > 0 && <ChartLegend items={PRICE_CHART_LEGEND} />}
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 12 },
-  chart: { height: 220 },
+  chartArea: { height: 242, gap: 6 },
+  chart: { flex: 1 },
 });

@@ -5,12 +5,13 @@ import { ActionButton } from '../../components/ActionButton';
 import { AddToPortfolioDialog } from '../../components/AddToPortfolioDialog';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { spacing } from '../../constants/tokens';
 import { describeLocation } from '../../domain/labels';
+import { findReferenceMetrics } from '../../domain/tower/towerScale';
 import { useLayout } from '../../hooks/useLayout';
 import { useProjectResources } from '../../hooks/useProjectResources';
 import { useReportDialog } from '../../hooks/useReportDialog';
 import { useServices } from '../../hooks/useServices';
-import { getReferenceMetrics } from '../Tower/referenceMetrics';
 import { ProjectSkeleton } from './ProjectSkeleton';
 import { ProjectTabs } from './ProjectTabs';
 
@@ -27,7 +28,7 @@ const getReportContent = (resources, periodMonths) => {
     kind: 'project',
     project: resources.project.data,
     metrics: resources.metricsByPeriod[periodMonths].data,
-    referenceMetrics: getReferenceMetrics(resources),
+    referenceMetrics: findReferenceMetrics(resources.metricsByPeriod),
     sales: resources.transactions.data?.items,
     rentals: resources.rentals.data?.items,
     listings: resources.listings.data?.items,
@@ -89,7 +90,10 @@ export const ProjectScreen = ({ navigation, route }) => {
   return (
     <ScreenLayout
       title={project?.name ?? 'Project'}
-      subtitle={project && describeLocation(project)}
+      subtitle={
+        project &&
+        describeLocation(isPhone ? { ...project, segment: null } : project)
+      }
       actions={project && actions}
       footer={project && footer}
     >
@@ -120,5 +124,5 @@ export const ProjectScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  footerButton: { flexGrow: 1, flexShrink: 1 },
+  footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

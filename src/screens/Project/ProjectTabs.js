@@ -71,7 +71,11 @@ export const ProjectTabs = ({
         onChange={setTab}
       />
       {tab === 'summary' && (
-        <SummaryTab {...tabProps} leadingContent={!isWide && keyFigures} />
+        <SummaryTab
+          {...tabProps}
+          onPeriodChange={onPeriodChange}
+          leadingContent={!isWide && keyFigures}
+        />
       )}
       {tab === 'sales' && (
         <RequestState query={resources.transactions}>

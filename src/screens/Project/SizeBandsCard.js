@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { StaticTable } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { TwoLineCell } from '../../components/TableRows';
+import { PERIOD_MONTHS_OPTIONS } from '../../constants/limits';
 import { spacing } from '../../constants/tokens';
 import {
   formatAreaBand,
@@ -16,6 +17,8 @@ import { formatPriceRange, getSizeBandsTitle } from '../../domain/projectText';
 import { getAreaUnitLabel } from '../../domain/units';
 import { useLayout } from '../../hooks/useLayout';
 import { useUnit } from '../../hooks/useUnit';
+
+const LONGEST_PERIOD_MONTHS = Math.max(...PERIOD_MONTHS_OPTIONS);
 
 const buildColumns = (unit, isPhone) => {
   const size = {
@@ -74,9 +77,15 @@ const buildColumns = (unit, isPhone) => {
   ];
 };
 
-export const SizeBandsCard = ({ project, sizeBands, periodMonths }) => {
+export const SizeBandsCard = ({
+  project,
+  sizeBands,
+  periodMonths,
+  onPeriodChange,
+}) => {
   const unit = useUnit();
   const { isPhone } = useLayout();
+  const isLongestPeriod = periodMonths === LONGEST_PERIOD_MONTHS;
   return (
     <Card
       isFlush
@@ -91,9 +100,15 @@ export const SizeBandsCard = ({ project, sizeBands, periodMonths }) => {
           icon="tag-off-outline"
           title="No sales in this period"
           message={
-            periodMonths < 60
-              ? 'Choose a longer period to look further back.'
-              : 'The Rentals tab may still show what it rents for.'
+            isLongestPeriod &&
+            'The Rentals tab may still show what it rents for.'
+          }
+          action={
+            !isLongestPeriod && {
+              label: `Look back ${LONGEST_PERIOD_MONTHS} months`,
+              variant: 'secondary',
+              onPress: () => onPeriodChange(LONGEST_PERIOD_MONTHS),
+            }
           }
         />
       )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -6,7 +7,7 @@ import { MetricTileGrid } from '../../components/MetricTile';
 import { RequestState } from '../../components/RequestState';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { formatSgd } from '../../domain/format';
-import { findPeriodBreakdown } from '../../domain/projectFacts';
+import { findPeriodBreakdown, getTypicalRent } from '../../domain/projectFacts';
 import {
   LIKE_FOR_LIKE_HEADING,
   LIKE_FOR_LIKE_MEASURE_KEYS,
@@ -31,15 +32,7 @@ const CalculatorsLink = ({ project, metrics }) => {
     navigation.navigate('Calculators', {
       projectName: project.name,
       price: Math.round(metrics.medianPrice),
-      monthlyRent:
-        metrics.yieldPct === null
-          ? undefined
-          : Math.round(
-              (metrics.medianPrice *
-                (metrics.matchedYieldPct ?? metrics.yieldPct)) /
-                100 /
-                12,
-            ),
+      monthlyRent: getTypicalRent(metrics),
     });
   return (
     <Card>
@@ -58,8 +51,11 @@ export const SummaryTab = ({
   resources,
   periodMonths,
   metrics,
+  onPeriodChange,
   leadingContent,
 }) => {
+  // The nearby cards start below the visible area, so they render after the first frame.
+  const isNearbyShown = useDeferredValue(true, false);
   const hasPrice = Boolean(metrics?.medianPrice);
   return (
     <ScrollColumn>
@@ -70,6 +66,7 @@ export const SummaryTab = ({
             project={project}
             sizeBands={findPeriodBreakdown(breakdown, periodMonths).sizeBands}
             periodMonths={periodMonths}
+            onPeriodChange={onPeriodChange}
           />
         )}
       </RequestState>
@@ -77,9 +74,11 @@ export const SummaryTab = ({
         <LikeForLikeCard project={project} metrics={metrics} />
       )}
       {hasPrice && <CalculatorsLink project={project} metrics={metrics} />}
-      <RequestState query={resources.nearby}>
-        {nearby => <NearbyCards project={project} nearby={nearby} />}
-      </RequestState>
+      {isNearbyShown && (
+        <RequestState query={resources.nearby}>
+          {nearby => <NearbyCards project={project} nearby={nearby} />}
+        </RequestState>
+      )}
     </ScrollColumn>
   );
 };

@@ -51,7 +51,7 @@ const CheckPriceButton = ({ project, grid, cell, onPress }) => {
         cell.sale?.areaSqft ??
         grid.columns[cell.columnIndex].areaFromSqft ??
         undefined,
-      floor: Math.round((cell.floorFrom + cell.floorTo) / 2),
+      floor: grid.floors[cell.rowIndex + Math.floor(cell.rowSpan / 2)],
     });
   };
   return (

@@ -6,9 +6,10 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { joinParts } from '../../domain/labels';
 import { buildTowerGrid, listTowerViews } from '../../domain/tower/towerGrid';
 import { describeGrid } from '../../domain/tower/towerLabels';
+import { findReferenceMetrics } from '../../domain/tower/towerScale';
+import { useLayout } from '../../hooks/useLayout';
 import { useProjectResources } from '../../hooks/useProjectResources';
 import { useReportDialog } from '../../hooks/useReportDialog';
-import { getReferenceMetrics } from './referenceMetrics';
 import { TowerPanels } from './TowerPanels';
 import { TowerSkeleton } from './TowerSkeleton';
 
@@ -47,11 +48,12 @@ const useTowerGrid = (project, sales) => {
 
 export const TowerScreen = ({ navigation, route }) => {
   const resources = useProjectResources(route.params.projectId);
+  const { isPhone } = useLayout();
   const [valueKey, setValueKey] = useState('rate');
   const project = resources.project.data;
   const sales = resources.transactions.data?.items;
   const { views, view, setView, grid } = useTowerGrid(project, sales);
-  const referenceMetrics = getReferenceMetrics(resources);
+  const referenceMetrics = findReferenceMetrics(resources.metricsByPeriod);
   const queries = [resources.project, resources.transactions];
   const { pdfAction, reportDialog } = useReportDialog({
     content: grid && {
@@ -95,7 +97,10 @@ export const TowerScreen = ({ navigation, route }) => {
   return (
     <ScreenLayout
       title="Tower view"
-      subtitle={joinParts([project?.name, grid && describeGrid(grid, project)])}
+      subtitle={joinParts([
+        project?.name,
+        grid && !isPhone && describeGrid(grid, project),
+      ])}
       actions={grid ? [pdfAction] : []}
     >
       <SavedBanner queries={queries} />
