@@ -9,7 +9,7 @@ import {
   removeProject,
 } from './steps/portfolios';
 import { openProject, pressBack, selectTab } from './steps/project';
-import { pressButton } from './steps/rankings';
+import { parseFigure, pressButton, rankBy } from './steps/rankings';
 import { expect, test } from './support/fixtures';
 
 const PROJECT_NAMES = ['Marigold Heights', 'Zenith Spire', 'Kestrel Pinnacle'];
@@ -17,11 +17,6 @@ const [FIRST_NAME, SECOND_NAME] = PROJECT_NAMES;
 
 const getFigures = (page, measureKey) =>
   getComparisonRows(page).getByTestId(`figure-${measureKey}`);
-
-const parseFigure = text =>
-  text === 'n/a'
-    ? null
-    : Number(text.replace('−', '-').replace(/[^\d.-]/g, ''));
 
 const readFigures = async (page, measureKey) =>
   (await getFigures(page, measureKey).allTextContents()).map(parseFigure);
@@ -93,6 +88,40 @@ test('the like-for-like measures appear only on request', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Like for like' }).click();
 
   await expect(getFigures(page, 'matchedYield')).toHaveText(/\d%$/);
+});
+
+test('the column titles stay in view at the last of 20 rows', async ({
+  page,
+}) => {
+  await createFullPortfolio(page, 'Family');
+
+  await getComparisonRows(page).nth(19).scrollIntoViewIfNeeded();
+
+  await expect(
+    page.getByRole('button', { name: 'Sort by Yield' }),
+  ).toBeInViewport();
+});
+
+test('the charts of a long portfolio are on their own tab', async ({
+  page,
+}) => {
+  await createFullPortfolio(page, 'Family');
+
+  await selectTab(page, 'Charts');
+
+  await expect(page.getByText(/^By quarter/)).toBeInViewport();
+});
+
+test('on a phone, the rows can be ranked by a measure', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await createPortfolio(page, 'Family', ['Marblewood Court', FIRST_NAME]);
+
+  await rankBy(page, 'Volume');
+
+  await expect(getComparisonRows(page)).toContainText([
+    FIRST_NAME,
+    'Marblewood Court',
+  ]);
 });
 
 test('a portfolio of one offers a similar project to add', async ({ page }) => {

@@ -6,21 +6,17 @@ import {
   openCompare,
   pressMenuItem,
 } from '../steps/portfolios';
+import { selectTab } from '../steps/project';
 import { pressButton } from '../steps/rankings';
 import { expect } from '../support/fixtures';
+
+const FULL_PORTFOLIO_NAME = 'Everything on the list';
 
 async function showPortfolio({ page, api }, projectCount = 3) {
   const names = await listActiveProjectNames(api, projectCount);
   await createPortfolio(page, 'Family', names);
   await expect(page.getByText('By quarter')).toBeVisible();
 }
-
-const scrollToCharts = page =>
-  page
-    .getByRole('heading', { name: /^Median price per/ })
-    .evaluate(heading =>
-      heading.parentElement.parentElement.parentElement.scrollIntoView(),
-    );
 
 export const scenes = {
   'no-portfolios': ({ page }) => openCompare(page),
@@ -41,14 +37,16 @@ export const scenes = {
     await context.page.getByRole('checkbox', { name: 'Like for like' }).click();
   },
 
-  'twenty-projects': async ({ page, device }) => {
-    await createFullPortfolio(page, 'Everything on the list');
-    await device.waitUntilIdle();
-    await scrollToCharts(page);
+  'twenty-projects': ({ page }) =>
+    createFullPortfolio(page, FULL_PORTFOLIO_NAME),
+
+  'twenty-charts': async ({ page }) => {
+    await createFullPortfolio(page, FULL_PORTFOLIO_NAME);
+    await selectTab(page, 'Charts');
   },
 
   limit: async ({ page, api }) => {
-    await createFullPortfolio(page, 'Everything on the list');
+    await createFullPortfolio(page, FULL_PORTFOLIO_NAME);
     const { items } = await api.get('/shortlist', { type: 'landed' });
     await pressButton(page, 'Add project');
     await (await findCandidate(page, items[0].project.name)).click();

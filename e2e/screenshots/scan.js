@@ -6,6 +6,7 @@ import {
   pressButton,
   rankBy,
   scanAround,
+  waitForRanking,
 } from '../steps/rankings';
 import { expect } from '../support/fixtures';
 
@@ -69,12 +70,12 @@ export const scenes = {
     await pressButton(page, /^Rank by/);
   },
 
-  'row-figures': async ({ page, device }) => {
+  'row-figures': async ({ page }) => {
     await scanAround(page, STATION);
     await pressButton(page, 'Rank by: Volume, highest first');
     await page.getByRole('radio', { name: 'Lowest first' }).click();
     await pressButton(page, 'Close');
-    await device.waitUntilIdle();
+    await waitForRanking(page);
     await getRankedRows(page)
       .filter({ hasText: 'n/a' })
       .getByRole('button', { name: /^Explain/ })

@@ -15,6 +15,15 @@ export const getPlaceField = page =>
 export const pressButton = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 
+/** Waits until the rows belong to the current settings; the previous ones stay during a request. */
+export async function waitForRanking(page) {
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(
+    page.getByRole('progressbar', { name: 'Updating' }),
+  ).toBeHidden();
+  await expect(getCountHeading(page)).toBeVisible();
+}
+
 export async function openScan(page) {
   await page.getByRole('tab', { name: 'Scan' }).click();
 }
@@ -28,7 +37,7 @@ export async function scanAround(page, text) {
     .filter({ hasText: text })
     .first()
     .click();
-  await expect(getCountHeading(page)).toBeVisible();
+  await waitForRanking(page);
 }
 
 export async function openShortlist(page) {
@@ -71,9 +80,23 @@ export async function applyFilters(page, filters) {
   await pressButton(page, 'Show projects');
 }
 
+/** Selects the first `rowCount` rows and adds them to a first portfolio, which opens Compare. */
+export async function addRowsToNewPortfolio(page, rowCount, name) {
+  await waitForRanking(page);
+  await pressButton(page, 'Select for portfolio');
+  for (let index = 0; index < rowCount; index += 1) {
+    await getRankedRows(page).nth(index).getByRole('checkbox').check();
+  }
+  await pressButton(page, 'Add to portfolio');
+  await fillFields(page, { 'Portfolio name': name });
+  await pressButton(page, 'Create and add');
+}
+
 /** A wide window always shows the saved filters; the others keep them in a dialog. */
 export async function showSavedFilters(page) {
   const button = page.getByRole('button', { name: 'Saved filters' });
+  const heading = page.getByRole('heading', { name: 'Saved filters' });
+  await expect(button.or(heading)).toBeVisible();
   if (await button.isVisible()) {
     await button.click();
   }
@@ -87,7 +110,7 @@ export async function saveFilter(page, name) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-const parseFigure = text =>
+export const parseFigure = text =>
   text === 'n/a'
     ? null
     : Number(text.replace('−', '-').replace(/[^\d.-]/g, ''));
@@ -97,6 +120,7 @@ const parseFigure = text =>
  * virtualized, so this scrolls through it until it has seen as many rows as the heading counts.
  */
 export async function readFigures(page, key) {
+  await waitForRanking(page);
   const heading = await getCountHeading(page).textContent();
   const rowCount = Number(heading.match(/\d+/)[0]);
   const textByPosition = new Map();

@@ -44,7 +44,7 @@ export const AddToPortfolioDialog = ({ projects, onAdded, onClose }) => {
   const finishAddition = (portfolio, addedCount) => {
     enqueueToast(describeAddition(portfolio.name, addedCount));
     onClose();
-    onAdded?.();
+    onAdded?.(portfolio);
   };
 
   const addToNewPortfolio = async name =>

@@ -59,6 +59,7 @@ export const RankingLayout = ({
     <RankingToolbar
       heading={heading}
       isLoading={query.isPreviousData}
+      hasRows={hasRows}
       sort={sort}
       criteria={criteria}
       likeForLike={likeForLike}
@@ -124,7 +125,14 @@ export const RankingLayout = ({
         ranking?.startMonth && formatPeriod(ranking),
       ])}
       actions={isIdle ? [] : [selectAction, ...actions]}
-      footer={selection.isActive && <SelectionBar selection={selection} />}
+      footer={
+        selection.isActive && (
+          <SelectionBar
+            selection={selection}
+            periodMonths={ranking?.periodMonths}
+          />
+        )
+      }
     >
       {isWide ? (
         <SplitView sidebar={controls} sidebarWidth={RANKING_SIDEBAR_WIDTH}>

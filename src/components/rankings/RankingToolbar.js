@@ -5,15 +5,16 @@ import {
   listActiveFilters,
   omitCriteria,
 } from '../../domain/rankings/criteria';
-import { describeSort, FIGURES } from '../../domain/rankings/figures';
+import { FIGURES } from '../../domain/rankings/figures';
 import { useUnit } from '../../hooks/useUnit';
 import { AppText } from '../AppText';
-import { ToolChip } from './ToolChip';
+import { LikeForLikeChip, RankChip, ToolChip } from './ToolChip';
 
 /** The heading of a ranking, with its rank, filter and like-for-like controls. */
 export const RankingToolbar = ({
   heading,
   isLoading,
+  hasRows,
   sort,
   criteria,
   likeForLike,
@@ -36,24 +37,15 @@ export const RankingToolbar = ({
           )}
         </View>
         <View style={styles.chips}>
-          <ToolChip
-            text={FIGURES[sort.key].label}
-            label={`Rank by: ${describeSort(sort)}`}
-            icon={sort.order === 'asc' ? 'arrow-up' : 'arrow-down'}
-            onPress={onRankPress}
-          />
+          <RankChip sort={sort} onPress={onRankPress} />
           <ToolChip
             text="Filters"
             icon="tune-variant"
             onPress={onFiltersPress}
           />
           {likeForLike && (
-            <ToolChip
-              text="Like for like"
-              role="checkbox"
-              aria-checked={likeForLike.isEnabled}
-              icon={likeForLike.isEnabled ? 'check' : 'approximately-equal'}
-              isActive={likeForLike.isEnabled}
+            <LikeForLikeChip
+              isEnabled={likeForLike.isEnabled}
               onPress={likeForLike.toggle}
             />
           )}
@@ -73,7 +65,9 @@ export const RankingToolbar = ({
           ))}
         </View>
       )}
-      <AppText variant="caption">{FIGURES[sort.key].explanation}</AppText>
+      {hasRows && (
+        <AppText variant="caption">{FIGURES[sort.key].explanation}</AppText>
+      )}
     </View>
   );
 };

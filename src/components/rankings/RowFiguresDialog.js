@@ -1,13 +1,16 @@
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
+import { palette, radii, spacing } from '../../constants/tokens';
 import { formatPeriod } from '../../domain/dates';
+import { formatSgd } from '../../domain/format';
 import { listRowFigureKeys } from '../../domain/rankings/columns';
 import {
   explainMissingFigure,
   FIGURES,
   getFigureLabel,
 } from '../../domain/rankings/figures';
-import { listRowTags } from '../../domain/rankings/rowText';
+import { getReferencePrice, listRowTags } from '../../domain/rankings/rowText';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useUnit } from '../../hooks/useUnit';
 import { ActionButton } from '../ActionButton';
@@ -15,6 +18,31 @@ import { Dialog } from '../Dialog';
 import { ListRow } from '../ListRow';
 import { NoticeBanner } from '../NoticeBanner';
 import { FigureValue } from './RowParts';
+
+const BuyingCostsLink = ({ row, onNavigate }) => {
+  const navigation = useNavigation();
+  const reference = getReferencePrice(row);
+  if (!reference) {
+    return null;
+  }
+  const openBuyingCosts = () => {
+    onNavigate();
+    navigation.navigate('Calculators', {
+      calculator: 'buyingCosts',
+      projectName: row.project.name,
+      price: Math.round(reference.price),
+    });
+  };
+  return (
+    <ListRow
+      icon="calculator-variant-outline"
+      title="Buying costs"
+      detail={`The cash needed at ${formatSgd(reference.price)}, ${reference.description}`}
+      onPress={openBuyingCosts}
+      style={styles.link}
+    />
+  );
+};
 
 /** Every figure of a row with what it means or why it is "n/a". */
 export const RowFiguresDialog = ({ row, onClose }) => {
@@ -33,6 +61,7 @@ export const RowFiguresDialog = ({ row, onClose }) => {
       onClose={onClose}
       actions={<ActionButton label="Open project" onPress={handleOpen} />}
     >
+      <BuyingCostsLink row={row} onNavigate={onClose} />
       {listRowTags(row).map(({ label, tone, explanation }) => (
         <NoticeBanner
           key={label}
@@ -62,3 +91,11 @@ export const RowFiguresDialog = ({ row, onClose }) => {
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({
+  link: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: palette.tile,
+  },
+});

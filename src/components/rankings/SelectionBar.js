@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,11 +7,18 @@ import { ActionButton } from '../ActionButton';
 import { AddToPortfolioDialog } from '../AddToPortfolioDialog';
 import { AppText } from '../AppText';
 
-/** The footer while rows are being selected for a portfolio. */
-export const SelectionBar = ({ selection }) => {
+/** The footer while rows are being selected. Adding them opens Compare on the same `periodMonths`. */
+export const SelectionBar = ({ selection, periodMonths }) => {
+  const navigation = useNavigation();
   const { isPhone } = useLayout();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { projects, stop } = selection;
+
+  const openComparison = portfolio => {
+    stop();
+    navigation.navigate('Compare', { portfolioId: portfolio.id, periodMonths });
+  };
+
   return (
     <>
       <AppText variant="bodyStrong" role="status" style={styles.count}>
@@ -34,7 +42,7 @@ export const SelectionBar = ({ selection }) => {
       {isDialogOpen && (
         <AddToPortfolioDialog
           projects={projects}
-          onAdded={stop}
+          onAdded={openComparison}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

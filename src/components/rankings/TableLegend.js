@@ -29,7 +29,7 @@ export const TableLegend = ({ rows, columnKeys }) => (
           color={palette.textSecondary}
         />
       }
-      text="Explains a row, and why a figure is n/a"
+      text="Buying costs, and each figure explained"
     />
     {columnKeys.includes('capitalGain') && rows.some(hasUnitMixFlag) && (
       <LegendEntry mark={<UnitMixMark />} text={UNIT_MIX_LABEL} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, spacing, tones } from '../../constants/tokens';
+import { describeSort, FIGURES } from '../../domain/rankings/figures';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -26,6 +27,30 @@ export const ToolChip = ({ text, icon, endIcon, isActive, ...props }) => {
     </Touchable>
   );
 };
+
+/** Shows the measure and order of `sort`, which is null for rows in their stored order. */
+export const RankChip = ({ sort, onPress }) =>
+  sort ? (
+    <ToolChip
+      text={FIGURES[sort.key].label}
+      label={`Rank by: ${describeSort(sort)}`}
+      icon={sort.order === 'asc' ? 'arrow-up' : 'arrow-down'}
+      onPress={onPress}
+    />
+  ) : (
+    <ToolChip text="Rank by" icon="swap-vertical" onPress={onPress} />
+  );
+
+export const LikeForLikeChip = ({ isEnabled, onPress }) => (
+  <ToolChip
+    text="Like for like"
+    role="checkbox"
+    aria-checked={isEnabled}
+    icon={isEnabled ? 'check' : 'approximately-equal'}
+    isActive={isEnabled}
+    onPress={onPress}
+  />
+);
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },

@@ -21,7 +21,7 @@ const FIGURE_WIDTHS = {
   volume: 54,
   yield: 68,
   matchedYield: 88,
-  capitalGain: 94,
+  capitalGain: 100,
   adjustedGain: 88,
   vsDistrict: 80,
   vsNearby: 78,
@@ -73,7 +73,7 @@ const buildFigureColumn = ({
       ? getMaxFigureValue(key, ranking.items)
       : 0;
   const textWidth = (FIGURE_WIDTHS[key] ?? DEFAULT_FIGURE_WIDTH) * fontScale;
-  const extraWidth = maxValue > 0 ? BAR_WIDTH + spacing.sm : SORT_ARROW_WIDTH;
+  const extraWidth = maxValue > 0 ? BAR_WIDTH + spacing.lg : SORT_ARROW_WIDTH;
   return {
     key,
     title: getColumnTitle(key, ranking.items[0], unit),
@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     width: '100%',
   },
-  bar: { width: BAR_WIDTH, marginRight: 'auto' },
+  bar: { width: BAR_WIDTH, marginLeft: spacing.xs, marginRight: 'auto' },
   tags: { marginTop: spacing.xs },
 });

@@ -18,7 +18,6 @@ const SHORTLIST_KEYS = [
   'yield',
   'capitalGain',
   'volume',
-  'rent',
 ];
 const UNDERVALUED_KEYS = ['vsDistrict', ...SHORTLIST_KEYS];
 const DEAL_KEYS = ['discount', 'vsEstimate', 'price'];
@@ -56,8 +55,23 @@ const listDefaultKeys = (ranking, preset) => {
     return SCAN_KEYS;
   }
   const keys = preset === 'undervalued' ? UNDERVALUED_KEYS : SHORTLIST_KEYS;
-  // The prices of the matching sales replace the median of all sizes.
-  return row?.matchingSales ? keys.filter(key => key !== 'totalPrice') : keys;
+  // The prices of the matching sales replace the median of all sizes, which makes room for rent.
+  return row?.matchingSales
+    ? keys.map(key => (key === 'totalPrice' ? 'rent' : key))
+    : keys;
+};
+
+/** A like-for-like rank keeps the usual columns, price among them, in their like-for-like form. */
+const listMeasureKeys = (ranking, preset, isLikeForLike) => {
+  const { rank } = ranking;
+  const defaultKeys = listDefaultKeys(ranking, preset);
+  if (isLikeForLikeRank(rank)) {
+    return [
+      findPlainRank(rank),
+      ...defaultKeys.map(key => getCounterpartRank(key, true)),
+    ];
+  }
+  return isLikeForLike ? [...LIKE_FOR_LIKE_KEYS, ...defaultKeys] : defaultKeys;
 };
 
 const takeDistinctKeys = (keys, maxCount) =>
@@ -74,15 +88,10 @@ export const listColumnKeys = ({
   maxCount = MAX_COLUMN_COUNT,
 }) => {
   const { rank } = ranking;
-  const leadingKeys = [rank, getCounterpartRank(rank, false)];
   const keys = hasDeals(ranking)
     ? takeDistinctKeys([rank, ...DEAL_KEYS], MAX_DEAL_COLUMN_COUNT)
     : takeDistinctKeys(
-        [
-          ...leadingKeys,
-          ...(isLikeForLike ? LIKE_FOR_LIKE_KEYS : []),
-          ...listDefaultKeys(ranking, preset),
-        ],
+        [rank, ...listMeasureKeys(ranking, preset, isLikeForLike)],
         maxCount,
       );
   return Object.keys(FIGURES).filter(key => keys.includes(key));

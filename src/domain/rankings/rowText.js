@@ -48,6 +48,20 @@ export const describeDeal = (deal, unit) => ({
   ]),
 });
 
+/**
+ * The `{price, description}` on which to work out a row's buying costs, or null when it has none.
+ * With a budget, the median of all sizes can be out of reach, so the matching sales come first.
+ */
+export const getReferencePrice = ({ deal, matchingSales, metrics }) =>
+  [
+    { price: deal?.price, description: 'this sale' },
+    {
+      price: matchingSales?.maxPrice,
+      description: 'the highest matching sale',
+    },
+    { price: metrics.medianPrice, description: 'the median total price' },
+  ].find(({ price }) => Boolean(price)) ?? null;
+
 /** `{label, tone, explanation}` for each tag of a deal. */
 export const listDealTags = deal =>
   [

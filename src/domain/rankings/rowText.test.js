@@ -4,6 +4,7 @@ import {
   describeMatchingSales,
   describePriceCaution,
   describeRowCount,
+  getReferencePrice,
   listRowTags,
 } from './rowText';
 
@@ -17,6 +18,27 @@ test.each([
 ])('%i rows of %i read "%s"', (rowCount, totalCount, expected) => {
   const items = Array(rowCount).fill(buildRankedRow());
   expect(describeRowCount({ items, totalCount })).toBe(expected);
+});
+
+test.each([
+  ['the median', {}, 2_400_000],
+  [
+    'the highest matching sale',
+    { matchingSales: { maxPrice: 1_750_000 } },
+    1_750_000,
+  ],
+  [
+    'the deal',
+    { deal: { price: 1_200_000 }, matchingSales: { maxPrice: 1_750_000 } },
+    1_200_000,
+  ],
+])('the reference price is that of %s', (_name, fields, expected) => {
+  const row = { metrics: { medianPrice: 2_400_000 }, ...fields };
+  expect(getReferencePrice(row).price).toBe(expected);
+});
+
+test('a row with no median and no matching sale has no reference price', () => {
+  expect(getReferencePrice({ metrics: { medianPrice: null } })).toBeNull();
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { CreatePortfolioDialog } from '../../components/portfolios/PortfolioDialogs';
 import { NoPortfolios } from '../../components/portfolios/PortfolioPrompt';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { DEFAULT_COMPARISON_PERIOD_MONTHS } from '../../hooks/useComparison';
+import { useComparisonView } from '../../hooks/useComparisonView';
 import { usePortfolios } from '../../hooks/usePortfolios';
 import { useRouteParam } from '../../hooks/useRouteParam';
 import { PortfolioComparison } from './PortfolioComparison';
@@ -28,9 +28,8 @@ const useSelectedPortfolio = () => {
 
 export const CompareScreen = () => {
   const [portfolio, setSelectedId] = useSelectedPortfolio();
-  const [periodMonths, setPeriodMonths] = useState(
-    DEFAULT_COMPARISON_PERIOD_MONTHS,
-  );
+  const view = useComparisonView(portfolio?.projectIds.length ?? 0);
+  useRouteParam('periodMonths', view.setPeriodMonths);
   const [dialogName, setDialogName] = useState(null);
 
   const closeDialog = () => setDialogName(null);
@@ -45,8 +44,7 @@ export const CompareScreen = () => {
         <PortfolioComparison
           key={portfolio.id}
           portfolio={portfolio}
-          periodMonths={periodMonths}
-          onPeriodChange={setPeriodMonths}
+          view={view}
           onTitlePress={() => setDialogName('pick')}
         />
       ) : (

@@ -1,67 +1,82 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ConfirmActionDialog } from '../../components/ConfirmActionDialog';
-import { PeriodControl } from '../../components/PeriodControl';
+import { RankDialog } from '../../components/rankings/RankDialog';
 import { RowFiguresDialog } from '../../components/rankings/RowFiguresDialog';
-import { ToolChip } from '../../components/rankings/ToolChip';
-import { palette, spacing } from '../../constants/tokens';
-import { getComparisonPeriod, isRowReady } from '../../domain/compare/rows';
-import { formatPeriod } from '../../domain/dates';
-import { useLayout } from '../../hooks/useLayout';
+import { RankChip } from '../../components/rankings/ToolChip';
+import { ALL_MEASURE_KEYS, getRowValue } from '../../domain/compare/measures';
+import { isRowReady } from '../../domain/compare/rows';
 import { useServices } from '../../hooks/useServices';
+import { useSortedRows } from '../../hooks/useSortedRows';
 import { ComparisonNotes } from './ComparisonNotes';
 import { ComparisonTable } from './ComparisonTable';
+import { ComparisonToolbar } from './ComparisonToolbar';
 
-/** The table of a comparison, with its controls and the dialogs of its rows. */
-export const ComparisonCard = ({
-  portfolio,
-  comparison: { rows, isUpdating },
-  measureKeys,
-  periodMonths,
-  isLikeForLike,
-  onPeriodChange,
-  onLikeForLikeChange,
-}) => {
+const VALUE_GETTERS = {
+  name: row => row.name.toLowerCase(),
+  ...Object.fromEntries(
+    ALL_MEASURE_KEYS.map(key => [key, row => getRowValue(key, row)]),
+  ),
+};
+
+/** The toolbar and table of a comparison, with the dialogs of its rows. */
+export const ComparisonCard = ({ portfolio, comparison, view }) => {
   const { removeProject } = useServices().portfolios;
-  const { isPhone } = useLayout();
+  const { rows, sort, onSortChange } = useSortedRows(
+    comparison.rows,
+    VALUE_GETTERS,
+    null,
+  );
+  const [isRankDialogOpen, setIsRankDialogOpen] = useState(false);
   const [explainedRow, setExplainedRow] = useState(null);
   const [removedRow, setRemovedRow] = useState(null);
-  const period = getComparisonPeriod(rows);
+  const { measureKeys, hasTable, hasFixedToolbar, isStacked } = view;
+  // Stacked rows have no column titles to press.
+  const hasSortChip = hasTable && isStacked && rows.length > 1;
+  const measureSort = sort?.key === 'name' ? null : sort;
 
   return (
-    <Card isFlush>
-      <View style={styles.header}>
-        <View style={[styles.title, isPhone && styles.phoneTitle]}>
-          <AppText variant="subheading" role="heading">
-            {period ? formatPeriod(period) : `Last ${periodMonths} months`}
-          </AppText>
-          {isUpdating && (
-            <ActivityIndicator aria-label="Updating" color={palette.action} />
-          )}
-        </View>
-        <ToolChip
-          text="Like for like"
-          role="checkbox"
-          aria-checked={isLikeForLike}
-          icon={isLikeForLike ? 'check' : 'approximately-equal'}
-          isActive={isLikeForLike}
-          onPress={() => onLikeForLikeChange(!isLikeForLike)}
+    <Card isFlush style={hasFixedToolbar && hasTable && styles.scrollingCard}>
+      <ComparisonToolbar
+        comparison={comparison}
+        view={view}
+        sortChip={
+          hasSortChip && (
+            <RankChip
+              sort={measureSort}
+              onPress={() => setIsRankDialogOpen(true)}
+            />
+          )
+        }
+      />
+      {hasTable && (
+        <>
+          <ComparisonTable
+            rows={rows}
+            sort={sort}
+            measureKeys={measureKeys}
+            isStacked={isStacked}
+            isScrollable={hasFixedToolbar}
+            onSortChange={onSortChange}
+            onExplain={setExplainedRow}
+            onRemove={setRemovedRow}
+          />
+          <ComparisonNotes
+            rows={rows.filter(isRowReady)}
+            measureKeys={measureKeys}
+          />
+        </>
+      )}
+      {isRankDialogOpen && (
+        <RankDialog
+          ranks={measureKeys}
+          sort={measureSort}
+          onSortChange={onSortChange}
+          onClose={() => setIsRankDialogOpen(false)}
         />
-        <PeriodControl value={periodMonths} onChange={onPeriodChange} />
-      </View>
-      <ComparisonTable
-        rows={rows}
-        measureKeys={measureKeys}
-        onExplain={setExplainedRow}
-        onRemove={setRemovedRow}
-      />
-      <ComparisonNotes
-        rows={rows.filter(isRowReady)}
-        measureKeys={measureKeys}
-      />
+      )}
       {explainedRow && (
         <RowFiguresDialog
           row={explainedRow}
@@ -83,20 +98,5 @@ export const ComparisonCard = ({
 };
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  title: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  phoneTitle: { width: '100%' },
+  scrollingCard: { flexShrink: 1 },
 });

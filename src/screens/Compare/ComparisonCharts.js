@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { spacing } from '../../constants/tokens';
 import {
@@ -65,18 +66,35 @@ const MeasurePicker = ({ rows, measureKeys }) => {
 };
 
 const ChartSkeleton = () => (
-  <Card role="progressbar" aria-label="Loading" style={styles.skeleton}>
+  <Card role="progressbar" aria-label="Loading" style={styles.placeholder}>
     <SkeletonBlock width={180} height={18} />
-    <SkeletonBlock height={220} style={styles.skeleton} />
+    <SkeletonBlock height={220} style={styles.placeholder} />
   </Card>
 );
 
-/** Prices over time, and bars for each measure: all at once, or one at a time for many projects. */
-export const ComparisonCharts = ({ portfolio, rows, measureKeys }) => {
+const NoCharts = () => (
+  <Card style={styles.placeholder}>
+    <EmptyState
+      icon="chart-line"
+      title="No charts yet"
+      message="They appear once a project has its figures."
+    />
+  </Card>
+);
+
+/**
+ * Prices over time, and bars for each measure: all at once, or one at a time for many projects.
+ * A single project has nothing to be measured against, so it gets suggestions instead of bars.
+ */
+export const ComparisonCharts = memo(({ portfolio, rows, measureKeys }) => {
   const { isWide } = useLayout();
   const readyCount = rows.filter(isRowReady).length;
   if (readyCount === 0) {
-    return rows.some(row => row.status === 'loading') && <ChartSkeleton />;
+    return rows.some(row => row.status === 'loading') ? (
+      <ChartSkeleton />
+    ) : (
+      <NoCharts />
+    );
   }
   const MeasureCharts =
     readyCount > MAX_UNCROWDED_ROW_COUNT ? MeasurePicker : MeasureGrid;
@@ -84,12 +102,15 @@ export const ComparisonCharts = ({ portfolio, rows, measureKeys }) => {
     <View style={[styles.charts, isWide && styles.wideCharts]}>
       <PriceHistoryCard rows={rows} style={isWide && styles.historyColumn} />
       <View style={[styles.charts, isWide && styles.measureColumn]}>
-        {rows.length === 1 && <SimilarProjectsCard portfolio={portfolio} />}
-        <MeasureCharts rows={rows} measureKeys={measureKeys} />
+        {rows.length === 1 ? (
+          <SimilarProjectsCard portfolio={portfolio} />
+        ) : (
+          <MeasureCharts rows={rows} measureKeys={measureKeys} />
+        )}
       </View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   charts: { gap: spacing.md },
@@ -111,5 +132,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   picker: { flexGrow: 1, gap: spacing.sm },
-  skeleton: { flexGrow: 1 },
+  placeholder: { flexGrow: 1 },
 });

@@ -1,32 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TableHeaderRow, TableRow } from '../../components/TableRows';
 import { MIN_TOUCH_SIZE, palette, spacing } from '../../constants/tokens';
-import {
-  ALL_MEASURE_KEYS,
-  getColumnTitle,
-  getRowValue,
-} from '../../domain/compare/measures';
+import { getColumnTitle } from '../../domain/compare/measures';
 import { isRowReady } from '../../domain/compare/rows';
-import { useLayout } from '../../hooks/useLayout';
+import { FIGURES } from '../../domain/rankings/figures';
 import { useOpenProject } from '../../hooks/useOpenProject';
-import { useSortedRows } from '../../hooks/useSortedRows';
 import { useUnit } from '../../hooks/useUnit';
 import { ExplainButton, RemoveButton, RowFigure, RowTitle } from './RowParts';
 import { StackedRow } from './StackedRow';
 
-// The window width that a table needs: its name column, buttons and gutters, plus each measure.
-const BASE_TABLE_WIDTH = 360;
-const MEASURE_COLUMN_WIDTH = 88;
-
-const VALUE_GETTERS = {
-  name: row => row.name.toLowerCase(),
-  ...Object.fromEntries(
-    ALL_MEASURE_KEYS.map(key => [key, row => getRowValue(key, row)]),
-  ),
-};
-
-const buildColumns = (measureKeys, unit) => [
+const buildColumns = (measureKeys, unit, sort) => [
   {
     key: 'name',
     title: 'Project',
@@ -40,71 +25,76 @@ const buildColumns = (measureKeys, unit) => [
     title: getColumnTitle(key, unit),
     align: 'right',
     isSortable: true,
+    isHighlighted: key === sort?.key,
+    defaultOrder: FIGURES[key].defaultOrder,
     renderCell: row => <RowFigure measureKey={key} row={row} unit={unit} />,
   })),
 ];
 
-/** One row per project. Where the columns do not fit, each row's figures go under its name. */
-export const ComparisonTable = ({ rows, measureKeys, onExplain, onRemove }) => {
-  const unit = useUnit();
-  const openProject = useOpenProject();
-  const { width, fontScale } = useLayout();
-  const sorted = useSortedRows(rows, VALUE_GETTERS, null);
-  const tableWidth =
-    (BASE_TABLE_WIDTH + measureKeys.length * MEASURE_COLUMN_WIDTH) * fontScale;
-  const getPressHandler = row =>
-    isRowReady(row) ? () => openProject(row.project) : undefined;
-
-  if (width < tableWidth) {
-    return (
-      <View style={styles.stack}>
-        {sorted.rows.map(row => (
-          <StackedRow
-            key={row.id}
-            row={row}
-            measureKeys={measureKeys}
-            onPress={getPressHandler(row)}
-            onExplain={onExplain}
-            onRemove={onRemove}
-          />
-        ))}
-      </View>
-    );
-  }
-
-  const columns = buildColumns(measureKeys, unit);
-  return (
-    <View>
-      <TableHeaderRow
-        columns={columns}
-        sort={sorted.sort}
-        onSortChange={sorted.onSortChange}
-        style={styles.header}
-      />
-      {sorted.rows.map(row => (
-        <View key={row.id} testID="comparison-row" style={styles.row}>
-          <View style={styles.cells}>
-            <TableRow
-              columns={columns}
-              row={row}
-              onPress={getPressHandler(row)}
-            />
-          </View>
-          <View style={styles.buttons}>
-            <ExplainButton row={row} onPress={onExplain} />
-            <RemoveButton row={row} onPress={onRemove} />
-          </View>
-        </View>
-      ))}
+const ColumnRow = ({ row, columns, onPress, onExplain, onRemove }) => (
+  <View testID="comparison-row" style={styles.row}>
+    <View style={styles.cells}>
+      <TableRow columns={columns} row={row} onPress={onPress} />
     </View>
-  );
-};
+    <View style={styles.buttons}>
+      <ExplainButton row={row} onPress={onExplain} />
+      <RemoveButton row={row} onPress={onRemove} />
+    </View>
+  </View>
+);
+
+/** One row per project. With `isScrollable`, the rows scroll under the column titles. */
+export const ComparisonTable = memo(
+  ({
+    rows,
+    sort,
+    measureKeys,
+    isStacked,
+    isScrollable,
+    onSortChange,
+    onExplain,
+    onRemove,
+  }) => {
+    const unit = useUnit();
+    const openProject = useOpenProject();
+    const columns = buildColumns(measureKeys, unit, sort);
+    const Body = isScrollable ? ScrollView : View;
+
+    const renderRow = row => {
+      const rowProps = {
+        row,
+        onPress: isRowReady(row) ? () => openProject(row.project) : undefined,
+        onExplain,
+        onRemove,
+      };
+      return isStacked ? (
+        <StackedRow key={row.id} measureKeys={measureKeys} {...rowProps} />
+      ) : (
+        <ColumnRow key={row.id} columns={columns} {...rowProps} />
+      );
+    };
+
+    return (
+      <>
+        {!isStacked && (
+          <TableHeaderRow
+            columns={columns}
+            sort={sort}
+            onSortChange={onSortChange}
+            style={styles.header}
+          />
+        )}
+        <Body style={isStacked && styles.stack}>{rows.map(renderRow)}</Body>
+      </>
+    );
+  },
+);
 
 const BUTTONS_WIDTH = 2 * MIN_TOUCH_SIZE + spacing.xs;
 const TABLE_ROW_PADDING = 10;
 
 const styles = StyleSheet.create({
-  stack: { paddingTop: spacing.md },
+  stack: { marginTop: spacing.md },
   header: { paddingRight: BUTTONS_WIDTH + TABLE_ROW_PADDING },
   row: { flexDirection: 'row' },
   cells: { flex: 1 },

@@ -11,6 +11,13 @@ const formatFraction = fraction => `${fraction * 100}%`;
 /** Draws a chart from `buildMeasureChart`, with each bar's name and value beside it. */
 export const MeasureBars = ({ chart }) => {
   const { fontScale } = useLayout();
+  if (!chart.bars.some(bar => bar.hasValue)) {
+    return (
+      <AppText variant="caption">
+        n/a for every project. A longer period may have enough records.
+      </AppText>
+    );
+  }
   return (
     <View accessible role="img" aria-label={chart.summary}>
       {chart.bars.map(bar => (

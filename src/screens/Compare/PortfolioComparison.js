@@ -7,7 +7,7 @@ import {
 } from '../../components/portfolios/PortfolioDialogs';
 import { PortfolioPrompt } from '../../components/portfolios/PortfolioPrompt';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { listMeasureKeys } from '../../domain/compare/measures';
+import { ScrollColumn } from '../../components/ScrollColumn';
 import { isRowReady } from '../../domain/compare/rows';
 import { joinParts } from '../../domain/labels';
 import { describeProjectCount, SYNC_STATES } from '../../domain/portfolios';
@@ -32,25 +32,18 @@ const isPrintable = ({ rows, isUpdating }) =>
   rows.every(row => row.status !== 'loading');
 
 /** The Compare screen for one portfolio. */
-export const PortfolioComparison = ({
-  portfolio,
-  periodMonths,
-  onPeriodChange,
-  onTitlePress,
-}) => {
+export const PortfolioComparison = ({ portfolio, view, onTitlePress }) => {
   const navigation = useNavigation();
-  const comparison = useComparison(portfolio.projectIds, periodMonths);
-  const [isLikeForLike, setIsLikeForLike] = useState(false);
+  const comparison = useComparison(portfolio.projectIds, view.periodMonths);
   const [dialogName, setDialogName] = useState(null);
   const isEmpty = portfolio.projectIds.length === 0;
-  const measureKeys = listMeasureKeys(isLikeForLike);
   const OpenDialog = DIALOGS[dialogName];
   const { pdfAction, reportDialog } = useReportDialog({
     content: isPrintable(comparison) && {
       kind: 'compare',
       name: portfolio.name,
       rows: comparison.rows,
-      measureKeys,
+      measureKeys: view.measureKeys,
     },
     queries: [comparison],
   });
@@ -85,46 +78,54 @@ export const PortfolioComparison = ({
     },
   ].map(action => ({ ...action, isInMenu: true }));
 
+  const charts = (
+    <ComparisonCharts
+      portfolio={portfolio}
+      rows={comparison.rows}
+      measureKeys={view.measureKeys}
+    />
+  );
+
+  // The dialogs are outside the layout, whose body remounts when `isScrollable` changes.
   return (
-    <ScreenLayout
-      title={portfolio.name}
-      subtitle={joinParts([
-        describeProjectCount(portfolio),
-        SYNC_STATES[portfolio.syncState].label,
-      ])}
-      actions={isEmpty ? menuActions : [addAction, pdfAction, ...menuActions]}
-      onTitlePress={onTitlePress}
-      isScrollable
-    >
-      {isEmpty ? (
-        <PortfolioPrompt
-          title="Add projects to compare"
-          message="Search for them here, or add them from a project’s page, a scan or a shortlist."
-          action={addAction}
-        />
-      ) : (
-        <>
-          <ComparisonBanner comparison={comparison} />
-          <ComparisonCard
-            portfolio={portfolio}
-            comparison={comparison}
-            measureKeys={measureKeys}
-            periodMonths={periodMonths}
-            isLikeForLike={isLikeForLike}
-            onPeriodChange={onPeriodChange}
-            onLikeForLikeChange={setIsLikeForLike}
+    <>
+      <ScreenLayout
+        title={portfolio.name}
+        subtitle={joinParts([
+          describeProjectCount(portfolio),
+          SYNC_STATES[portfolio.syncState].label,
+        ])}
+        actions={isEmpty ? menuActions : [addAction, pdfAction, ...menuActions]}
+        onTitlePress={onTitlePress}
+        isScrollable={!view.hasFixedToolbar}
+      >
+        {isEmpty ? (
+          <PortfolioPrompt
+            title="Add projects to compare"
+            message="Search for them here, or add them from a project’s page, a scan or a shortlist."
+            action={addAction}
           />
-          <ComparisonCharts
-            portfolio={portfolio}
-            rows={comparison.rows}
-            measureKeys={measureKeys}
-          />
-        </>
-      )}
+        ) : (
+          <>
+            <ComparisonBanner comparison={comparison} />
+            <ComparisonCard
+              portfolio={portfolio}
+              comparison={comparison}
+              view={view}
+            />
+            {view.hasCharts &&
+              (view.hasFixedToolbar ? (
+                <ScrollColumn>{charts}</ScrollColumn>
+              ) : (
+                charts
+              ))}
+          </>
+        )}
+      </ScreenLayout>
       {OpenDialog && (
         <OpenDialog portfolio={portfolio} onClose={() => setDialogName(null)} />
       )}
       {reportDialog}
-    </ScreenLayout>
+    </>
   );
 };

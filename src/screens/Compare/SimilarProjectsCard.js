@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Icon } from '../../components/Icon';
 import { ProjectRow } from '../../components/ProjectRow';
 import { spacing } from '../../constants/tokens';
+import { getProjectIcon } from '../../domain/labels';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useSimilarProjects } from '../../hooks/useSimilarProjects';
-
-const MAX_PROJECT_COUNT = 3;
 
 /** Offers a second project for a portfolio that has only one. */
 export const SimilarProjectsCard = ({ portfolio }) => {
@@ -17,16 +17,29 @@ export const SimilarProjectsCard = ({ portfolio }) => {
   const { runAction, errorMessage } = useAsyncAction();
   const projects = useSimilarProjects(portfolio.projectIds[0]);
   if (projects.length === 0) {
-    return null;
+    return (
+      <Card style={styles.card}>
+        <EmptyState
+          icon="scale-balance"
+          title="Add a second project"
+          message="Bars then compare their price, rent, sales, yield and capital gain."
+        />
+      </Card>
+    );
   }
   return (
-    <Card title="Add a similar project nearby" style={styles.card}>
+    <Card
+      title="Add a similar project nearby"
+      subtitle="With two or more, bars compare each measure"
+      style={styles.card}
+    >
       <ErrorBanner message={errorMessage} />
       <View>
-        {projects.slice(0, MAX_PROJECT_COUNT).map((project, index) => (
+        {projects.map((project, index) => (
           <ProjectRow
             key={project.id}
             project={project}
+            icon={getProjectIcon(project)}
             label={`Add ${project.name}`}
             accessory={<Icon name="plus-circle-outline" size={24} />}
             hasDivider={index > 0}
@@ -41,5 +54,5 @@ export const SimilarProjectsCard = ({ portfolio }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.xs, paddingBottom: spacing.sm },
 });

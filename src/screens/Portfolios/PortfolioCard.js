@@ -16,17 +16,20 @@ import {
   DEFAULT_COMPARISON_PERIOD_MONTHS,
   useComparison,
 } from '../../hooks/useComparison';
+import { useLayout } from '../../hooks/useLayout';
 import { useUnit } from '../../hooks/useUnit';
 
-const PREVIEW_ROW_COUNT = 3;
+const PREVIEW_ROW_COUNTS = { phone: 3, tablet: 6 };
 
 const ProjectPreview = ({ projectIds }) => {
   const unit = useUnit();
   const { rows } = useComparison(projectIds, DEFAULT_COMPARISON_PERIOD_MONTHS);
-  const hiddenCount = rows.length - PREVIEW_ROW_COUNT;
+  const { isPhone } = useLayout();
+  const maxRowCount = PREVIEW_ROW_COUNTS[isPhone ? 'phone' : 'tablet'];
+  const hiddenCount = rows.length - maxRowCount;
   return (
     <View style={styles.preview}>
-      {rows.slice(0, PREVIEW_ROW_COUNT).map(row => {
+      {rows.slice(0, maxRowCount).map(row => {
         const price = getRowValue('price', row);
         return (
           <View key={row.id} style={styles.row}>

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { PeriodControl } from '../../components/PeriodControl';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../constants/tokens';
+import { getCounterpartRank } from '../../domain/rankings/columns';
 import { buildDefaultSort, FIGURES } from '../../domain/rankings/figures';
 import {
   formatRadius,
@@ -51,8 +52,7 @@ export const ScanControls = ({
   onRadiusChange,
   periodMonths,
   onPeriodChange,
-  sort,
-  onSortChange,
+  view: { sort, onSortChange, likeForLike },
 }) => {
   const { isWide, isPhone } = useLayout();
   const openProject = useOpenProject();
@@ -109,8 +109,14 @@ export const ScanControls = ({
           <ChipGroup
             label="Rank by"
             options={QUICK_RANK_OPTIONS}
-            value={sort.key}
-            onChange={key => onSortChange(buildDefaultSort(key))}
+            value={getCounterpartRank(sort.key, false)}
+            onChange={key =>
+              onSortChange(
+                buildDefaultSort(
+                  getCounterpartRank(key, likeForLike.isEnabled),
+                ),
+              )
+            }
           />
         </LabelledControl>
       </Card>

@@ -127,8 +127,7 @@ export const ScanScreen = () => {
             onRadiusChange={setRadiusKm}
             periodMonths={periodMonths}
             onPeriodChange={setPeriodMonths}
-            sort={sort}
-            onSortChange={setSort}
+            view={view}
           />
         }
         idleContent={<ScanIntro {...pointProps} />}

@@ -12,13 +12,13 @@ import {
 import { getPreset } from '../../domain/rankings/presets';
 
 /** The period control, or the period that `preset` fixes. Other props go to PeriodControl. */
-export const PresetPeriodControl = ({ preset, style, ...props }) => {
+export const PresetPeriodControl = ({ preset, ...props }) => {
   const { fixedPeriodMonths } = getPreset(preset);
   if (!fixedPeriodMonths) {
-    return <PeriodControl style={style} {...props} />;
+    return <PeriodControl {...props} />;
   }
   return (
-    <View style={[styles.fixed, style]}>
+    <View style={styles.fixed}>
       <Icon name="lock-outline" size={16} color={palette.textOnFill} />
       <AppText variant="bodyStrong" color={palette.textOnFill}>
         Last {fixedPeriodMonths} months

@@ -23,7 +23,6 @@ export const ShortlistControls = ({
       preset={preset}
       value={periodMonths}
       onChange={onPeriodChange}
-      style={!isWide && styles.period}
     />
   );
 
@@ -56,8 +55,10 @@ export const ShortlistControls = ({
         <PresetTiles value={preset} onChange={onPresetChange} isGrid />
       )}
       <View style={styles.row}>
-        {periodControl}
-        {savedFilters}
+        <View style={isPhone ? styles.period : styles.half}>
+          {periodControl}
+        </View>
+        <View style={!isPhone && styles.half}>{savedFilters}</View>
       </View>
     </Card>
   );
@@ -68,8 +69,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  period: { flexGrow: 1, maxWidth: 377 },
+  period: { flexGrow: 1 },
+  half: { flexGrow: 1, flexBasis: '40%' },
 });

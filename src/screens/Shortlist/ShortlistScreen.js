@@ -23,7 +23,7 @@ const NoProjects = ({ criteria, onCriteriaChange }) => {
     <EmptyState
       icon="filter-remove-outline"
       title="No projects match"
-      message={`Try a longer period or ${hasFilters ? 'fewer filters' : 'another list'}.`}
+      message={hasFilters ? 'Try fewer or wider filters.' : 'Try another list.'}
       action={
         hasFilters && {
           label: 'Clear filters',
