@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import date
+from itertools import repeat
 from typing import Any, NamedTuple, TypeVar, cast
 
 import psycopg
@@ -10,6 +11,7 @@ from sqlalchemy import ARRAY, BigInteger, ColumnElement, Text, any_, delete, lit
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from storeyline.database import Base
+from storeyline.imports.tables import Table
 from storeyline.projects.models import Listing, RentalContract, Transaction
 
 
@@ -71,6 +73,17 @@ _MODELS: dict[type, type[Transaction | RentalContract | Listing]] = {
 def match_any(column: InstrumentedAttribute[str], values: Iterable[str]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, with one bound parameter however many values there are."""
     return column == any_(literal(list(values), ARRAY(Text)))
+
+
+def build_records(
+    record_type: type[RecordT], table: Table, project_ids: Sequence[str]
+) -> list[RecordT]:
+    """Build one record per row. A field that the table lacks takes its default, or None."""
+    columns = [
+        table.columns.get(name, repeat(record_type._field_defaults.get(name)))
+        for name in record_type._fields[1:]
+    ]
+    return list(map(record_type._make, zip(project_ids, *columns, strict=False)))
 
 
 def load_records(

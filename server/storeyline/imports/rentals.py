@@ -9,15 +9,17 @@ from storeyline.imports.context import ImportContext
 from storeyline.imports.identities import assign_projects, find_incomplete_projects
 from storeyline.imports.matching import ChangeSet, Comparison
 from storeyline.imports.models import RentalCoverage
-from storeyline.imports.records import Rental, load_records
+from storeyline.imports.records import Rental, build_records, load_records
 from storeyline.imports.schemas import FileSummary
 from storeyline.imports.tables import Table
 from storeyline.projects.models import RentalContract
 
+_BEDROOMS_FIELD = Rental._fields.index("bedrooms")
+
 
 def get_rental_key(rental: Rental) -> Hashable:
     """The fields on which every source agrees about a contract."""
-    return rental[: Rental._fields.index("bedrooms")]
+    return rental[:_BEDROOMS_FIELD]
 
 
 def load_rentals_json(context: ImportContext, table: Table, summary: FileSummary) -> None:
@@ -68,13 +70,7 @@ def _compare_with_stored(
 ) -> tuple[Comparison[Rental], set[str], set[date]]:
     """Return the comparison, and the projects and months that it spans."""
     row_project_ids = assign_projects(context.registry, table)
-    rows = table.list_rows("month", "monthly_rent", "area_band", "bedrooms")
-    rentals = [
-        Rental(project_id, month, rent, area_from, area_to, bedrooms)
-        for project_id, (month, rent, (area_from, area_to), bedrooms) in zip(
-            row_project_ids, rows, strict=True
-        )
-    ]
+    rentals = build_records(Rental, table, row_project_ids)
     project_ids, months = set(row_project_ids), set(table.columns["month"])
     stored = load_records(context.session, Rental, RentalContract.month.in_(months))
     in_scope = (rental for rental in stored if rental.project_id in project_ids)

@@ -1,34 +1,14 @@
-"""Builds sales from parsed tables, and defines when two sales are the same."""
+"""Defines when two sales are the same, and which of their fields only REALIS supplies."""
 
 from collections import Counter
 from collections.abc import Hashable, Sequence
-from itertools import groupby, repeat
+from itertools import groupby
 from math import gcd
 from operator import itemgetter
 
 from storeyline.imports.records import Sale
-from storeyline.imports.tables import Table
 
 FLOORS_PER_BAND = 5
-
-
-def expand_composite_columns(table: Table) -> None:
-    """Add the columns that a REALIS address, a REALIS date or a floor range holds."""
-    composite_fields = {
-        "address": {"block": 0, "street": 1, "floor_from": 2, "floor_to": 2, "stack": 3},
-        "date": {"month": 0, "day": 1},
-        "floor_range": {"floor_from": 0, "floor_to": 1},
-    }
-    for composite in composite_fields.keys() & table.columns.keys():
-        for name, index in composite_fields[composite].items():
-            table.columns[name] = [value[index] for value in table.columns[composite]]
-
-
-def build_sales(table: Table, project_ids: Sequence[str]) -> list[Sale]:
-    columns = [
-        table.columns.get(name, repeat(Sale._field_defaults.get(name))) for name in Sale._fields[1:]
-    ]
-    return list(map(Sale._make, zip(project_ids, *columns, strict=False)))
 
 
 def drop_repeated_rows(sales: Sequence[Sale], entry_indexes: Sequence[int]) -> list[Sale]:

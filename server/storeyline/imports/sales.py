@@ -11,13 +11,11 @@ from storeyline.imports.identities import assign_projects, find_incomplete_proje
 from storeyline.imports.layouts import REALIS_CSV
 from storeyline.imports.matching import ChangeSet, Comparison, exceeds_removal_limit
 from storeyline.imports.models import SalesSnapshot
-from storeyline.imports.records import Sale, load_records, match_any
+from storeyline.imports.records import Sale, build_records, load_records, match_any
 from storeyline.imports.renames import resolve_renames
 from storeyline.imports.sale_rows import (
-    build_sales,
     copy_unit_details,
     drop_repeated_rows,
-    expand_composite_columns,
     get_floor_band,
     get_sale_key,
     has_unit_details,
@@ -31,10 +29,9 @@ _FIRST_FLOOR_FIELD = Sale._fields.index("floor_from")
 
 
 def load_sales_snapshot(context: ImportContext, table: Table, summary: FileSummary) -> None:
-    expand_composite_columns(table)
     last_month = max(table.columns["month"])
     project_ids = assign_projects(context.registry, table, snapshot_month=last_month)
-    sales = drop_repeated_rows(build_sales(table, project_ids), table.entry_indexes)
+    sales = drop_repeated_rows(build_records(Sale, table, project_ids), table.entry_indexes)
     summary.repeated_count = len(project_ids) - len(sales)
     if summary.repeated_count:
         summary.notes.append(
@@ -66,8 +63,7 @@ def load_sales_snapshot(context: ImportContext, table: Table, summary: FileSumma
 
 def load_sales_download(context: ImportContext, table: Table, summary: FileSummary) -> None:
     """Add the sales of a filtered download, outside the months that a snapshot completes."""
-    expand_composite_columns(table)
-    sales = build_sales(table, assign_projects(context.registry, table))
+    sales = build_records(Sale, table, assign_projects(context.registry, table))
     stored, sales = _align_with_stored(context, sales, summary, adopts_names=False)
     changes = ChangeSet(Sale)
     comparison = Comparison(stored, sales)

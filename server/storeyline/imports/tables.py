@@ -3,12 +3,21 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from itertools import compress
+from operator import itemgetter
 from typing import Any
 
 from storeyline.imports.errors import InvalidValueError
 from storeyline.imports.layouts import Column, Layout
 
 MAX_QUOTED_LENGTH = 80
+
+# For each column whose values are tuples, the index of each field that it holds.
+_COMPOSITE_FIELDS = {
+    "address": {"block": 0, "street": 1, "floor_from": 2, "floor_to": 2, "stack": 3},
+    "area_band": {"area_from_sqft": 0, "area_to_sqft": 1},
+    "date": {"month": 0, "day": 1},
+    "floor_range": {"floor_from": 0, "floor_to": 1},
+}
 
 
 @dataclass
@@ -64,6 +73,9 @@ def parse_table(layout: Layout, text_table: TextTable) -> Table:
         is_valid = [index not in row_errors for index in range(row_count)]
         columns = {name: list(compress(cells, is_valid)) for name, cells in columns.items()}
         entry_indexes = list(compress(entry_indexes, is_valid))
+    for composite in _COMPOSITE_FIELDS.keys() & columns.keys():
+        for name, index in _COMPOSITE_FIELDS[composite].items():
+            columns[name] = list(map(itemgetter(index), columns[composite]))
     errors = [
         f"{text_table.describe_row(index)}, {message}"
         for index, message in sorted(row_errors.items())
