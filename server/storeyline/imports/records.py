@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Sequence
 from datetime import date
 from itertools import repeat
+from operator import attrgetter
 from typing import Any, NamedTuple, TypeVar, cast
 
 import psycopg
@@ -107,17 +108,33 @@ def write_records(
         ids = literal([record.id for record in deleted], ARRAY(BigInteger))
         session.connection().execute(delete(model).where(model.id == any_(ids)))
     if inserted:
-        copy_rows(session, model, record_type._fields[:-1], (record[:-1] for record in inserted))
+        # In the order of the project index, which PostgreSQL then updates faster.
+        records = sorted(inserted, key=attrgetter("project_id"))
+        rows = (record[:-1] for record in records)
+        copy_rows(session, model, record_type._fields[:-1], rows, is_binary=True)
 
 
 def copy_rows(
-    session: Session, model: type[Base], column_names: Sequence[str], rows: Iterable[Sequence[Any]]
+    session: Session,
+    model: type[Base],
+    column_names: Sequence[str],
+    rows: Iterable[Sequence[Any]],
+    *,
+    is_binary: bool = False,
 ) -> None:
-    """Insert `rows` with COPY, in the session's transaction."""
+    """Insert `rows` with COPY, in the session's transaction.
+
+    The binary format is faster, but has no casts: each value must have its column's type.
+    """
     connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
-    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
-        sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, column_names))
+    table = sql.Identifier(model.__tablename__)
+    columns = sql.SQL(", ").join(map(sql.Identifier, column_names))
+    statement = sql.SQL("COPY {} ({}) FROM STDIN (FORMAT {})").format(
+        table, columns, sql.SQL("BINARY" if is_binary else "TEXT")
     )
+    header = connection.execute(sql.SQL("SELECT {} FROM {} LIMIT 0").format(columns, table))
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        if is_binary:
+            copy.set_types([column.type_code for column in header.description or []])
         for row in rows:
             copy.write_row(row)

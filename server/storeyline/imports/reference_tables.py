@@ -74,6 +74,6 @@ def _upsert_rows(session: Session, model: type[Base], table: Table, summary: Fil
     for start in range(0, len(replaced_keys), DELETE_BATCH_SIZE):
         keys = replaced_keys[start : start + DELETE_BATCH_SIZE]
         session.connection().execute(delete(model).where(tuple_(*key_columns).in_(keys)))
-    copy_rows(session, model, fields, rows.values())
+    copy_rows(session, model, fields, rows.values(), is_binary=True)
     summary.replaced_count += len(replaced_keys)
     summary.added_count += len(rows) - len(replaced_keys)
