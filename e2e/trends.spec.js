@@ -23,14 +23,14 @@ async function readAllRows(page, rowCount) {
 
 test('acceptance check 9: the volumes of the projects in a quarter sum to its bar', async ({
   page,
-  device,
 }) => {
   await openTrends(page);
   await page.getByRole('radio', { name: 'Core central' }).click();
-  await device.waitUntilIdle();
+  const heading = page.getByRole('heading', { name: /Q\d · Core central/ });
+  const initialTitle = await heading.innerText();
 
   await tapBar(page, 0.5);
-  await device.waitUntilIdle();
+  await expect(heading).not.toHaveText(initialTitle);
 
   const chartLabel = await getTrendChart(page).getAttribute('aria-label');
   const barVolume = Number(
@@ -69,6 +69,18 @@ test('a project drills down to as many sales as its row counts', async ({
   await expect(
     page.getByText(new RegExp(`^${volume} sales in \\d{4} Q\\d`)),
   ).toBeVisible();
+});
+
+test("a quarter's projects cannot be opened while the next quarter loads", async ({
+  device,
+  page,
+}) => {
+  await openTrends(page);
+  await device.setConditions({ apiFault: 'delay' });
+
+  await page.getByRole('button', { name: 'Previous quarter' }).click();
+
+  await expect(page.getByTestId('quarter-project').first()).toBeDisabled();
 });
 
 test('a region on the home screen opens its trend', async ({ page }) => {

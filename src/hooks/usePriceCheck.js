@@ -17,16 +17,22 @@ import { useUnit } from './useUnit';
 
 const REQUEST_DELAY_MS = 300;
 
-/** Requests the estimate for `home` (`{areaSqft, floor}`, or null) once it stops changing. */
-const useEstimate = (projectPath, home) => {
+/**
+ * Requests the estimate for `home` (`{areaSqft, floor}`, or null): at once for one of `soldSizes`,
+ * otherwise after a pause, since the size may be half typed.
+ */
+const useEstimate = ({ projectPath, home, soldSizes }) => {
   const debouncedHome = useDebouncedValue(home, REQUEST_DELAY_MS);
+  const requestedHome = soldSizes.includes(home?.areaSqft)
+    ? home
+    : debouncedHome;
   const query = useMarketQuery({
     path: `${projectPath}/estimate`,
-    params: debouncedHome ?? undefined,
-    isEnabled: home !== null && debouncedHome !== null,
+    params: requestedHome ?? undefined,
+    isEnabled: home !== null && requestedHome !== null,
     keepsPreviousData: true,
   });
-  return { query, isOutdated: query.isPreviousData || home !== debouncedHome };
+  return { query, isOutdated: query.isPreviousData || home !== requestedHome };
 };
 
 /**
@@ -60,10 +66,15 @@ export const usePriceCheck = ({ projectId, areaSqft, floor, askingPrice }) => {
     () => typedAreaSqft && { areaSqft: typedAreaSqft, floor: typedFloor },
     [typedAreaSqft, typedFloor],
   );
-  const { query: estimateQuery, isOutdated } = useEstimate(projectPath, home);
+  const { query: estimateQuery, isOutdated } = useEstimate({
+    projectPath,
+    home,
+    soldSizes,
+  });
 
   return {
     form,
+    soldSizes,
     sizeOptions: listSizeOptions(soldSizes, unit),
     projectQuery,
     salesQuery,

@@ -1,5 +1,6 @@
 import { formatDay, formatMonth } from '../domain/dates';
 import { joinParts } from '../domain/labels';
+import { listAuthorDetails } from '../domain/preparedBy';
 import {
   INDEPENDENCE_NOTICE,
   LICENCE_NOTICE,
@@ -39,14 +40,6 @@ const renderParty = (label, [name, ...details]) => html`
     <p>${joinParts(details)}</p>
   </div>
 `;
-
-const listAuthorDetails = ({ name, agency, registrationNumber, phone }) =>
-  [
-    name,
-    agency,
-    registrationNumber && `Reg. no. ${registrationNumber}`,
-    phone,
-  ].filter(Boolean);
 
 const renderParties = ({ preparedBy, clientName, note }) => {
   const parties = [

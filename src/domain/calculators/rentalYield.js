@@ -35,7 +35,6 @@ export const calculateRentalYield = inputs => {
     annualValue,
     annualCosts,
     annualNetRent,
-    monthlyNetRent,
     totalDuty,
     loan,
     instalment,

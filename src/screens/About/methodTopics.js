@@ -62,7 +62,7 @@ export const METHOD_TOPICS = [
       {
         term: 'Undervalued',
         definition:
-          'A median price at least 10% below the district’s, from 3 or more sales.',
+          'A median price at least 10% below that of the same type of home in the district, from 3 or more sales.',
       },
       {
         term: 'Cheap deals',

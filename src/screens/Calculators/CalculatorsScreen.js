@@ -48,7 +48,7 @@ export const CalculatorsScreen = ({ route }) => {
   return (
     <ScreenLayout
       title="Calculators"
-      subtitle={joinParts([params.projectName, 'Estimates', RULES_NOTICE])}
+      subtitle={joinParts(['Estimates', RULES_NOTICE, params.projectName])}
       isScrollable={!isWide}
       footer={isPhone && headline && <HeadlineBar {...headline} />}
     >

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { spacing } from '../../constants/tokens';
+import { ExampleButtons } from '../../components/ExampleButtons';
 import { formatSgd } from '../../domain/format';
 
 /**
@@ -24,17 +23,13 @@ export const MissingResult = ({ calculator, form, isExpanded, onExpand }) => {
         message={calculator.purpose}
         action={isCollapsed && { label: 'Show the field', onPress: onExpand }}
       >
-        {value === '' && field.examples.length > 0 && (
-          <View style={styles.examples}>
-            {field.examples.map(amount => (
-              <ActionButton
-                key={amount}
-                label={formatSgd(amount)}
-                variant="secondary"
-                onPress={() => onChange(String(amount))}
-              />
-            ))}
-          </View>
+        {value === '' && (
+          <ExampleButtons
+            examples={field.examples.map(amount => ({
+              label: formatSgd(amount),
+              onPress: () => onChange(String(amount)),
+            }))}
+          />
         )}
       </EmptyState>
     </Card>
@@ -43,10 +38,4 @@ export const MissingResult = ({ calculator, form, isExpanded, onExpand }) => {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  examples: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
 });

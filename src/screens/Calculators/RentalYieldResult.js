@@ -57,7 +57,7 @@ export const RentalYieldResult = ({ inputs, result, headline }) => (
         {
           label: 'Monthly cash flow',
           value: formatSgd(result.monthlyCashFlow),
-          detail: `${formatSgd(result.monthlyNetRent)} net rent less the instalment`,
+          detail: 'net rent less the instalment',
           color: result.monthlyCashFlow < 0 ? palette.loss : palette.gain,
         },
         {

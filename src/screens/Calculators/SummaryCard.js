@@ -5,7 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 
 const MIN_TILE_WIDTH = 130;
 const TILE_PADDING_WIDTH = 24;
-const CHARACTER_WIDTH = 13;
+const CHARACTER_WIDTH = 13.5;
 
 /** A result's headline above its `tiles` (MetricTile's props) and any notices in `children`. */
 export const SummaryCard = ({ headline, detail, tiles, children }) => {

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
@@ -51,6 +51,7 @@ export const CodeEntryScreen = ({ navigation, route }) => {
           }
           throw error;
         });
+      Keyboard.dismiss();
       setMergeOffer(offer);
       setIsFinished(offer === null);
     });

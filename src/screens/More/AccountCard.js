@@ -39,11 +39,11 @@ const Avatar = ({ user }) => (
   </View>
 );
 
-const CountTile = ({ label, items }) => (
+const CountTile = ({ singular, items }) => (
   <View accessible style={styles.countTile}>
     <AppText variant="title">{formatNumber(items.length)}</AppText>
     <AppText variant="caption" align="center">
-      {label}
+      {items.length === 1 ? singular : `${singular}s`}
     </AppText>
   </View>
 );
@@ -74,9 +74,9 @@ export const AccountCard = () => {
         </AppText>
       </View>
       <View style={styles.counts}>
-        <CountTile label="Portfolios" items={usePortfolios()} />
-        <CountTile label="Saved filters" items={useSavedFilters()} />
-        <CountTile label="PDFs" items={useReports()} />
+        <CountTile singular="Portfolio" items={usePortfolios()} />
+        <CountTile singular="Saved filter" items={useSavedFilters()} />
+        <CountTile singular="Report" items={useReports()} />
       </View>
       {!user && (
         <ActionButton

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { CardColumns } from '../../components/CardColumns';
+import { NotesCard } from '../../components/NotesCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { ACCOUNT_BENEFITS } from '../../domain/accountBenefits';
 import { useLayout } from '../../hooks/useLayout';
 import { usePreparedBy } from '../../hooks/usePreparedBy';
 import { useSession } from '../../hooks/useSession';
@@ -31,7 +33,7 @@ export const MoreScreen = ({ navigation }) => {
     {
       icon: 'calculator-variant-outline',
       title: 'Calculators',
-      detail: 'Mortgage, yield, buying costs and affordability',
+      detail: 'Mortgage, yield, duties and budget',
       onPress: () => navigation.navigate('Calculators'),
     },
     {
@@ -76,6 +78,9 @@ export const MoreScreen = ({ navigation }) => {
             <AccountCard />
             <FailedChanges />
             {isWide && accountGroup}
+            {isWide && !user && (
+              <NotesCard title="With an account" notes={ACCOUNT_BENEFITS} />
+            )}
           </>
         }
         end={

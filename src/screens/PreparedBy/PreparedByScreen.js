@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
@@ -8,13 +9,15 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { TextField } from '../../components/TextField';
+import { spacing } from '../../constants/tokens';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEnqueueToast } from '../../hooks/useEnqueueToast';
+import { useLayout } from '../../hooks/useLayout';
 import { usePreparedBy } from '../../hooks/usePreparedBy';
 import { useServices } from '../../hooks/useServices';
 import { preparedBySchema } from '../../services/userDataSchemas';
+import { ReportPreview } from './ReportPreview';
 
-const MAX_WIDTH = 620;
 const EMPTY_DETAILS = preparedBySchema.getDefault();
 
 const FIELDS = {
@@ -40,6 +43,7 @@ const FIELDS = {
 };
 
 export const PreparedByScreen = ({ navigation }) => {
+  const { isWide } = useLayout();
   const { reports } = useServices();
   const preparedBy = usePreparedBy();
   const enqueueToast = useEnqueueToast();
@@ -71,25 +75,33 @@ export const PreparedByScreen = ({ navigation }) => {
   }, [isSaved, navigation]);
 
   return (
-    <ScreenLayout title="Prepared by" isScrollable maxWidth={MAX_WIDTH}>
-      <Card
-        title="Your details on reports"
-        subtitle="They are printed on each PDF you make, and stay on this device. Every field is optional."
-      >
-        {Object.entries(FIELDS).map(([name, fieldProps]) => (
-          <TextField
-            key={name}
-            value={form.values[name]}
-            error={form.touched[name] && form.errors[name]}
-            onChangeText={form.handleChange(name)}
-            onBlur={() => form.setFieldTouched(name)}
-            autoCorrect={false}
-            {...fieldProps}
+    <ScreenLayout title="Prepared by" isScrollable>
+      <View style={[styles.cards, isWide && styles.row]}>
+        <Card
+          style={isWide && styles.column}
+          title="Your details on reports"
+          subtitle="They are printed on each PDF you make, and stay on this device. Every field is optional."
+        >
+          {Object.entries(FIELDS).map(([name, fieldProps]) => (
+            <TextField
+              key={name}
+              value={form.values[name]}
+              error={form.touched[name] && form.errors[name]}
+              onChangeText={form.handleChange(name)}
+              onBlur={() => form.setFieldTouched(name)}
+              autoCorrect={false}
+              {...fieldProps}
+            />
+          ))}
+          <ErrorBanner message={errorMessage} />
+          <ActionButton
+            label="Save"
+            isBusy={isBusy}
+            onPress={form.submitForm}
           />
-        ))}
-        <ErrorBanner message={errorMessage} />
-        <ActionButton label="Save" isBusy={isBusy} onPress={form.submitForm} />
-      </Card>
+        </Card>
+        <ReportPreview details={form.values} style={isWide && styles.column} />
+      </View>
       {blockedAction && (
         <ConfirmDialog
           title="Discard your changes?"
@@ -102,3 +114,9 @@ export const PreparedByScreen = ({ navigation }) => {
     </ScreenLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,15 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { ascending } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ExampleButtons } from '../../components/ExampleButtons';
 import { RequestState } from '../../components/RequestState';
 import { SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
 import { spacing } from '../../constants/tokens';
-import { describeUnavailableEstimate } from '../../domain/priceCheck';
+import { formatArea } from '../../domain/format';
+import {
+  describeUnavailableEstimate,
+  roundArea,
+} from '../../domain/priceCheck';
 import { useUnit } from '../../hooks/useUnit';
 import { ComparablesCard } from './ComparablesCard';
 import { EstimateCard } from './EstimateCard';
+
+const EXAMPLE_COUNT = 3;
 
 export const EstimateSkeleton = () => (
   <View style={styles.skeleton}>
@@ -43,25 +51,42 @@ export const NoEstimate = ({ estimate }) => {
   );
 };
 
+/** Names the first empty or invalid field, and offers the sizes sold most while none is entered. */
+const MissingInput = ({ form, soldSizes }) => {
+  const unit = useUnit();
+  const { area, floor, askingPrice } = form.errors;
+  const { value, onChange } = form.getFieldProps('area');
+  const examples = soldSizes
+    .slice(0, EXAMPLE_COUNT)
+    .sort(ascending)
+    .map(areaSqft => ({
+      label: formatArea(areaSqft, unit),
+      onPress: () => onChange(String(roundArea(areaSqft, unit))),
+    }));
+  return (
+    <Card style={styles.fill}>
+      <EmptyState
+        icon="cash-check"
+        title={area ?? floor ?? askingPrice}
+        message="See what the home is likely to sell for, and whether its asking price is fair."
+      >
+        {value === '' && <ExampleButtons examples={examples} />}
+      </EmptyState>
+    </Card>
+  );
+};
+
 /** The estimate and its evidence, or the reason that there is none yet. */
 export const EstimateResult = ({
   project,
   form,
+  soldSizes,
   estimateQuery,
   estimate,
   isOutdated,
 }) => {
   if (form.inputs === null) {
-    const { area, floor, askingPrice } = form.errors;
-    return (
-      <Card style={styles.fill}>
-        <EmptyState
-          icon="cash-check"
-          title={area ?? floor ?? askingPrice}
-          message="See what the home is likely to sell for, and whether its asking price is fair."
-        />
-      </Card>
-    );
+    return <MissingInput form={form} soldSizes={soldSizes} />;
   }
   if (estimateQuery.status !== 'ready') {
     return (

@@ -57,7 +57,10 @@ export const PriceCheckScreen = ({ route }) => {
   return (
     <ScreenLayout
       title="Check a price"
-      subtitle={project && joinParts([project.name, describeProject(project)])}
+      subtitle={
+        project &&
+        joinParts([project.name, !isPhone && describeProject(project)])
+      }
       actions={project && project.type !== 'landed' ? [pdfAction] : []}
       isScrollable={!isWide}
       footer={footer}

@@ -74,6 +74,14 @@ test('a size chosen in square metres requests its exact square feet', async () =
   expect(listEstimateParams(device)).toEqual([{ areaSqft: '635.07' }]);
 });
 
+test('a suggested size shows its estimate', async () => {
+  await renderPriceCheck(await createDevice());
+
+  fireEvent.press(await screen.findByRole('button', { name: '635 sq ft' }));
+
+  expect(await findHeadline()).toHaveTextContent(/635 sq ft/);
+});
+
 test('typing requests only the final size', async () => {
   const device = await createDevice();
   await renderPriceCheck(device);

@@ -19,10 +19,11 @@ import { SearchSuggestions } from './SearchSuggestions';
 
 const SEARCH_FIELD_HEIGHT = 56;
 const MARKET_COLUMN_WIDTH = 406;
+const MIN_FULL_BANNER_WINDOW_HEIGHT = 600;
 
 export const ProjectSearchScreen = () => {
   const insets = useSafeAreaInsets();
-  const { isWide, gutter } = useLayout();
+  const { isWide, gutter, height } = useLayout();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim().length >= MIN_SEARCH_LENGTH;
   const sidePadding = {
@@ -32,7 +33,10 @@ export const ProjectSearchScreen = () => {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SearchBanner isCompact={isSearching} style={sidePadding} />
+      <SearchBanner
+        isCompact={isSearching || height < MIN_FULL_BANNER_WINDOW_HEIGHT}
+        style={sidePadding}
+      />
       <View
         style={[
           styles.search,
@@ -49,6 +53,7 @@ export const ProjectSearchScreen = () => {
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.content, sidePadding]}
       >
         {isSearching ? (
@@ -57,8 +62,12 @@ export const ProjectSearchScreen = () => {
           <>
             <QuickActions />
             <View style={[styles.sections, isWide && styles.columns]}>
-              <RecentProjects style={isWide && styles.recentColumn} />
-              <MarketSummary style={isWide && styles.marketColumn} />
+              <RecentProjects
+                style={isWide ? styles.recentColumn : styles.stackedSection}
+              />
+              <MarketSummary
+                style={isWide ? styles.marketColumn : styles.stackedSection}
+              />
             </View>
           </>
         )}
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
   },
   sections: { flexGrow: 1, rowGap: spacing.sm, columnGap: spacing.lg },
   columns: { flexDirection: 'row' },
+  stackedSection: { flexGrow: 1 },
   recentColumn: { flex: 1 },
   marketColumn: { width: MARKET_COLUMN_WIDTH },
 });

@@ -4,19 +4,39 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '../../components/SectionHeading';
 import { spacing } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
+import { useMarketQuery } from '../../hooks/useMarketQuery';
 import { useRecentProjects } from '../../hooks/useRecentProjects';
 import { FirstSearchCard } from './FirstSearchCard';
-import { RecentProjectCard } from './RecentProjectCard';
+import { ProjectPreviewCard } from './ProjectPreviewCard';
 
 const COLLAPSED_PROJECT_COUNT = 4;
+
+/** The hot sellers that are not among `recentProjects`; requested only while the grid has room. */
+const useHotSellers = recentProjects => {
+  const { data } = useMarketQuery({
+    path: '/shortlist',
+    params: { preset: 'hotSellers' },
+    isEnabled: recentProjects.length < COLLAPSED_PROJECT_COUNT,
+  });
+  const recentIds = new Set(recentProjects.map(project => project.id));
+  return (data?.items ?? [])
+    .map(row => row.project)
+    .filter(project => !recentIds.has(project.id));
+};
 
 export const RecentProjects = ({ style }) => {
   const { isPhone } = useLayout();
   const projects = useRecentProjects();
+  const hotSellers = useHotSellers(projects);
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleProjects = isExpanded
     ? projects
     : projects.slice(0, COLLAPSED_PROJECT_COUNT);
+  // On a tablet, hot sellers complete the grid until enough projects have been opened.
+  const emptyCellCount = isPhone
+    ? 0
+    : Math.max(0, COLLAPSED_PROJECT_COUNT - projects.length);
+  const cardStyle = isPhone ? styles.fullCard : styles.halfCard;
   const toggleAction = projects.length > COLLAPSED_PROJECT_COUNT && {
     label: isExpanded ? 'Show fewer' : 'Show all',
     onPress: () => setIsExpanded(!isExpanded),
@@ -25,14 +45,24 @@ export const RecentProjects = ({ style }) => {
     <View style={style}>
       <SectionHeading title="Recent projects" action={toggleAction} />
       {projects.length === 0 ? (
-        <FirstSearchCard />
+        <FirstSearchCard hotSellers={hotSellers} />
       ) : (
         <View style={styles.grid}>
           {visibleProjects.map(project => (
-            <RecentProjectCard
+            <ProjectPreviewCard
               key={project.id}
               project={project}
-              style={isPhone ? styles.fullCard : styles.halfCard}
+              testID="recent-project"
+              style={cardStyle}
+            />
+          ))}
+          {hotSellers.slice(0, emptyCellCount).map(project => (
+            <ProjectPreviewCard
+              key={project.id}
+              project={project}
+              tag="Hot seller"
+              testID="best-seller"
+              style={cardStyle}
             />
           ))}
         </View>

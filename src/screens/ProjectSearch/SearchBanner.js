@@ -5,19 +5,19 @@ import { AppText } from '../../components/AppText';
 import { HeaderGradient } from '../../components/HeaderGradient';
 import { Icon } from '../../components/Icon';
 import { SampleDataPill } from '../../components/SampleDataPill';
+import { Skyline } from '../../components/Skyline';
 import { palette, spacing } from '../../constants/tokens';
 import { formatMonth } from '../../domain/dates';
 import { formatCount } from '../../domain/format';
 import { useDataset } from '../../hooks/useDataset';
 import { useLayout } from '../../hooks/useLayout';
-import { Skyline } from '../../components/Skyline';
 
 const describeDataset = dataset =>
   dataset?.asOfMonth
     ? `${formatCount(dataset.transactionCount, 'sale')} and ${formatCount(dataset.rentalCount, 'rental')} · Data to ${formatMonth(dataset.asOfMonth)}`
     : 'Prices and rents of Singapore’s private homes';
 
-/** The home header. `isCompact` leaves room for suggestions above the keyboard. */
+/** The home header. `isCompact` leaves room for the content in a short window or above the keyboard. */
 export const SearchBanner = ({ isCompact, style }) => {
   const insets = useSafeAreaInsets();
   const { isPhone, isWide } = useLayout();

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,7 +17,9 @@ import { useProjectSearch } from '../../hooks/useProjectSearch';
 
 export const SearchSuggestions = ({ searchText }) => {
   const query = useProjectSearch(searchText);
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
+  // Two columns keep twice as many suggestions above a landscape keyboard.
+  const columnCount = isWide ? 2 : 1;
   const openProject = useOpenProject();
 
   const handlePress = project => {
@@ -33,17 +35,20 @@ export const SearchSuggestions = ({ searchText }) => {
         message="Try part of the name, a street, or the first two digits of the postal code."
       />
     ) : (
-      items.map((project, index) => (
-        <ProjectRow
-          key={index}
-          project={project}
-          icon={!isPhone && getProjectIcon(project)}
-          detail={joinParts([project.street, describeProject(project)])}
-          hasDivider={index > 0}
-          testID="suggestion"
-          onPress={() => handlePress(project)}
-        />
-      ))
+      <View style={isWide && styles.grid}>
+        {items.map((project, index) => (
+          <ProjectRow
+            key={index}
+            project={project}
+            icon={!isPhone && getProjectIcon(project)}
+            detail={joinParts([project.street, describeProject(project)])}
+            hasDivider={index >= columnCount}
+            style={isWide && styles.cell}
+            testID="suggestion"
+            onPress={() => handlePress(project)}
+          />
+        ))}
+      </View>
     );
 
   return (
@@ -63,4 +68,10 @@ export const SearchSuggestions = ({ searchText }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  cell: { width: '48.5%' },
 });

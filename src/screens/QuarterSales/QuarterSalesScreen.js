@@ -20,6 +20,7 @@ import { useOpenProject } from '../../hooks/useOpenProject';
 import { useSortedRows } from '../../hooks/useSortedRows';
 import { useUnit } from '../../hooks/useUnit';
 import { buildProjectPath } from '../../services/projectRequests';
+import { QuarterMedians } from './QuarterMedians';
 
 const SalesTable = ({ sales }) => {
   const unit = useUnit();
@@ -79,6 +80,7 @@ export const QuarterSalesScreen = ({ route }) => {
       ]}
     >
       <SavedBanner queries={[salesQuery]} />
+      {salesQuery.data && <QuarterMedians sales={salesQuery.data.items} />}
       <Card isFlush style={styles.card}>
         <RequestState query={salesQuery}>
           {({ items }) => <SalesTable sales={items} />}

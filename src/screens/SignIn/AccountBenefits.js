@@ -3,25 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeaderGradient } from '../../components/HeaderGradient';
 import { Icon } from '../../components/Icon';
-import { palette, spacing } from '../../constants/tokens';
 import { Skyline } from '../../components/Skyline';
+import { palette, spacing } from '../../constants/tokens';
+import { ACCOUNT_BENEFITS } from '../../domain/accountBenefits';
 
-const PANEL_WIDTH = 400;
-
-const BENEFITS = [
-  { icon: 'sync', text: 'Portfolios and saved filters stay in sync' },
-  { icon: 'cloud-off-outline', text: 'Changes made offline catch up later' },
-  { icon: 'key-outline', text: 'A code by email, never a password' },
-];
-
-/** The panel beside the sign-in form in a wide window. */
-export const AccountBenefits = () => (
-  <HeaderGradient style={styles.panel}>
+/** The panel beside the sign-in form on a tablet. */
+export const AccountBenefits = ({ width }) => (
+  <HeaderGradient style={[styles.panel, { width }]}>
     <View style={styles.texts}>
       <AppText variant="display" color={palette.textInverse}>
         Your portfolios, on every device
       </AppText>
-      {BENEFITS.map(({ icon, text }) => (
+      {ACCOUNT_BENEFITS.map(({ icon, title }) => (
         <View key={icon} style={styles.benefit}>
           <Icon name={icon} color={palette.textInverse} />
           <AppText
@@ -29,13 +22,13 @@ export const AccountBenefits = () => (
             color={palette.textInverse}
             style={styles.benefitText}
           >
-            {text}
+            {title}
           </AppText>
         </View>
       ))}
     </View>
     <View>
-      <Skyline width={PANEL_WIDTH - spacing.xxl} />
+      <Skyline width={width - spacing.xxl} />
     </View>
   </HeaderGradient>
 );
@@ -43,7 +36,6 @@ export const AccountBenefits = () => (
 const styles = StyleSheet.create({
   panel: {
     justifyContent: 'space-between',
-    width: PANEL_WIDTH,
     borderBottomRightRadius: 0,
   },
   texts: { gap: spacing.lg, padding: spacing.xxxl },

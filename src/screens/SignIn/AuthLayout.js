@@ -12,19 +12,25 @@ import { AccountBenefits } from './AccountBenefits';
 
 const MAX_WIDTH = 520;
 const MAX_SPLIT_WIDTH = 940;
+const MAX_PANEL_WIDTH = 400;
+const PANEL_WIDTH_SHARE = 0.4;
 
 /** The card of a sign-in step. It stays near the top, clear of the keyboard. */
 export const AuthLayout = ({ icon, heading, message, footnote, children }) => {
   const isConnected = useIsConnected();
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, width } = useLayout();
   return (
     <ScreenLayout
       title="Sign in"
       isScrollable
-      maxWidth={isWide ? MAX_SPLIT_WIDTH : MAX_WIDTH}
+      maxWidth={isPhone ? MAX_WIDTH : MAX_SPLIT_WIDTH}
     >
       <Card isFlush style={[styles.card, !isPhone && styles.tabletCard]}>
-        {isWide && <AccountBenefits />}
+        {!isPhone && (
+          <AccountBenefits
+            width={Math.min(MAX_PANEL_WIDTH, width * PANEL_WIDTH_SHARE)}
+          />
+        )}
         <View style={[styles.form, !isPhone && styles.tabletForm]}>
           <View style={styles.introduction}>
             <IconBadge name={icon} size={56} />

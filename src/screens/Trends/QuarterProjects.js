@@ -14,9 +14,15 @@ import { joinParts, SEGMENT_LABELS } from '../../domain/labels';
 
 const NO_ROWS = [];
 
-const QuarterHeader = ({ query, points, point, onQuarterChange }) => {
+const QuarterHeader = ({
+  query,
+  isOutdated,
+  points,
+  point,
+  onQuarterChange,
+}) => {
   const pointIndex = points.indexOf(point);
-  const isCurrent = query.status === 'ready' && !query.isPreviousData;
+  const isCurrent = query.status === 'ready' && !isOutdated;
   const sales = formatCount(point.volume, 'sale');
   const getStepProps = neighbour => ({
     color: palette.action,
@@ -63,10 +69,13 @@ const renderNoSales = () => (
   />
 );
 
-/** The projects behind the selected quarter. With `leadingContent` it is the screen's scroll view. */
+/**
+ * The projects behind the selected quarter. With `leadingContent` it is the screen's scroll view.
+ * `isOutdated` disables the rows while they still belong to the previous quarter or slice.
+ */
 export const QuarterProjects = ({ leadingContent, ...headerProps }) => {
   const navigation = useNavigation();
-  const { query, point } = headerProps;
+  const { query, isOutdated, point } = headerProps;
   const rows = query.data?.items ?? NO_ROWS;
   const header = <QuarterHeader {...headerProps} />;
 
@@ -82,6 +91,7 @@ export const QuarterProjects = ({ leadingContent, ...headerProps }) => {
         project={project}
         value={formatNumber(volume)}
         hasDivider={index > 0 || !leadingContent}
+        isDisabled={isOutdated}
         testID="quarter-project"
         onPress={() =>
           navigation.navigate('QuarterSales', {

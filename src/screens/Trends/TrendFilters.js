@@ -31,16 +31,18 @@ export const TrendFilters = ({ slice, onChange }) => {
       ) : (
         <SegmentedControl {...segmentProps} style={styles.grow} />
       )}
-      <SelectField
-        {...getFieldProps('type', 'Type', TYPE_FILTER_OPTIONS)}
-        isLabelHidden
-        style={styles.grow}
-      />
-      <SelectField
-        {...getFieldProps('tenure', 'Tenure', TENURE_FILTER_OPTIONS)}
-        isLabelHidden
-        style={styles.grow}
-      />
+      <View style={styles.selects}>
+        <SelectField
+          {...getFieldProps('type', 'Type', TYPE_FILTER_OPTIONS)}
+          isLabelHidden
+          style={styles.grow}
+        />
+        <SelectField
+          {...getFieldProps('tenure', 'Tenure', TENURE_FILTER_OPTIONS)}
+          isLabelHidden
+          style={styles.grow}
+        />
+      </View>
     </View>
   );
 };
@@ -48,5 +50,12 @@ export const TrendFilters = ({ slice, onChange }) => {
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   fullWidth: { width: '100%' },
-  grow: { flexGrow: 1 },
+  selects: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
+  grow: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,30 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { SkeletonBlock } from '../../components/Skeleton';
+import { SkeletonRows } from '../../components/Skeleton';
 import { spacing } from '../../constants/tokens';
 import { formatMonth } from '../../domain/dates';
 import { useDataset } from '../../hooks/useDataset';
 import { useLayout } from '../../hooks/useLayout';
 import { useMarketQuery } from '../../hooks/useMarketQuery';
+import { useRouteParam } from '../../hooks/useRouteParam';
 import { QuarterProjects } from './QuarterProjects';
 import { TrendCard } from './TrendCard';
 import { TrendFilters } from './TrendFilters';
+import { TrendSkeleton } from './TrendSkeleton';
 
 const WHOLE_MARKET = { segment: null, type: null, tenure: null };
 const SIDEBAR_WIDTH = 360;
-
-const TrendSkeleton = () => (
-  <Card style={styles.fill}>
-    <SkeletonBlock width={180} height={52} />
-    <SkeletonBlock height="auto" style={styles.fill} />
-    <SkeletonBlock height={110} />
-  </Card>
-);
 
 /** The chosen quarter while the trend has it, else the latest complete one, else the last. */
 const findSelectedPoint = (trend, chosenQuarter) =>
@@ -32,7 +26,7 @@ const findSelectedPoint = (trend, chosenQuarter) =>
   trend.items.find(point => point.quarter === trend.latestQuarter) ??
   trend.items[trend.items.length - 1];
 
-export const TrendsScreen = ({ route }) => {
+export const TrendsScreen = () => {
   const { isWide } = useLayout();
   const asOfMonth = useDataset().data?.asOfMonth;
   const [slice, setSlice] = useState(WHOLE_MARKET);
@@ -51,24 +45,13 @@ export const TrendsScreen = ({ route }) => {
     keepsPreviousData: true,
   });
 
-  useEffect(() => {
-    if (route.params?.segment) {
-      setSlice({
-        segment: route.params.segment,
-        type: 'nonLanded',
-        tenure: null,
-      });
-    }
-  }, [route.params]);
-
-  const filters = <TrendFilters slice={slice} onChange={setSlice} />;
-  const trendCard = point && (
-    <TrendCard
-      trend={trend}
-      selectedPoint={point}
-      onQuarterChange={setChosenQuarter}
-    />
+  // The Search screen's market summary covers condos and apartments.
+  const showSegment = useCallback(
+    segment => setSlice({ ...WHOLE_MARKET, segment, type: 'nonLanded' }),
+    [],
   );
+  useRouteParam('segment', showSegment);
+
   const renderNoSales = () => (
     <EmptyState
       icon="chart-line"
@@ -82,47 +65,50 @@ export const TrendsScreen = ({ route }) => {
   );
   const projectsProps = {
     query: drillQuery,
+    isOutdated: trendQuery.isPreviousData || drillQuery.isPreviousData,
     points: trend?.items,
     point,
     onQuarterChange: setChosenQuarter,
   };
 
-  const renderBody = () => {
-    if (!point) {
-      return (
-        <>
-          {filters}
-          <RequestState query={trendQuery} skeleton={<TrendSkeleton />}>
-            {renderNoSales}
-          </RequestState>
-        </>
-      );
-    }
-    if (!isWide) {
-      return (
-        <QuarterProjects
-          {...projectsProps}
-          leadingContent={
-            <>
-              {filters}
-              {trendCard}
-            </>
-          }
+  const chartSection = (
+    <>
+      <TrendFilters slice={slice} onChange={setSlice} />
+      {point ? (
+        <TrendCard
+          trend={trend}
+          selectedPoint={point}
+          onQuarterChange={setChosenQuarter}
         />
-      );
-    }
-    return (
-      <View style={styles.split}>
-        <View style={styles.main}>
-          {filters}
-          {trendCard}
-        </View>
+      ) : (
+        <RequestState query={trendQuery} skeleton={<TrendSkeleton />}>
+          {renderNoSales}
+        </RequestState>
+      )}
+    </>
+  );
+
+  const renderSplitView = () => (
+    <View style={styles.split}>
+      <View style={styles.main}>{chartSection}</View>
+      {point && (
         <Card isFlush style={styles.sidebar}>
           <QuarterProjects {...projectsProps} />
         </Card>
-      </View>
+      )}
+      {trendQuery.status === 'loading' && (
+        <Card style={styles.sidebar}>
+          <SkeletonRows rowCount={10} />
+        </Card>
+      )}
+    </View>
+  );
+  const renderColumn = () =>
+    point ? (
+      <QuarterProjects {...projectsProps} leadingContent={chartSection} />
+    ) : (
+      chartSection
     );
-  };
 
   return (
     <ScreenLayout
@@ -130,13 +116,12 @@ export const TrendsScreen = ({ route }) => {
       subtitle={asOfMonth && `Data to ${formatMonth(asOfMonth)}`}
     >
       <SavedBanner queries={[trendQuery, drillQuery]} />
-      {renderBody()}
+      {isWide ? renderSplitView() : renderColumn()}
     </ScreenLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   split: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   main: { flex: 1, gap: spacing.md },
   sidebar: { width: SIDEBAR_WIDTH },

@@ -4,7 +4,8 @@ import { AppText } from '../../components/AppText';
 import { cardSurface } from '../../components/Card';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { Icon } from '../../components/Icon';
-import { ChangePill } from '../../components/Pill';
+import { ChangePill, Pill } from '../../components/Pill';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { palette, spacing } from '../../constants/tokens';
 import {
@@ -13,22 +14,27 @@ import {
   formatPriceRate,
 } from '../../domain/format';
 import { describeProject } from '../../domain/labels';
+import { describePriceUnit } from '../../domain/projectText';
 import { useMarketQueries } from '../../hooks/useMarketQuery';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useUnit } from '../../hooks/useUnit';
 import { buildProjectPath } from '../../services/projectRequests';
 
-const Figures = ({ metrics }) => {
+const Figures = ({ project, metrics }) => {
   const unit = useUnit();
+  const hasPrice = metrics.medianPsf !== null;
   return (
     <View style={styles.figures}>
       <View style={styles.priceRow}>
-        <AppText variant="title">
+        <AppText
+          variant="title"
+          color={hasPrice ? undefined : palette.textSecondary}
+        >
           {formatPriceRate(metrics.medianPsf, unit)}
         </AppText>
-        {metrics.medianPsf !== null && (
-          <AppText variant="caption">{unit}</AppText>
-        )}
+        <AppText variant="caption">
+          {hasPrice ? describePriceUnit(project, unit) : 'median price'}
+        </AppText>
       </View>
       <View style={styles.detailRow}>
         {metrics.capitalGainPct !== null && (
@@ -44,7 +50,8 @@ const Figures = ({ metrics }) => {
   );
 };
 
-export const RecentProjectCard = ({ project, style }) => {
+/** A project with its 12-month figures and price history. `tag` says why it is offered. */
+export const ProjectPreviewCard = ({ project, tag, testID, style }) => {
   const openProject = useOpenProject();
   const projectPath = buildProjectPath(project.id);
   const [metrics, breakdown] = useMarketQueries([
@@ -53,7 +60,7 @@ export const RecentProjectCard = ({ project, style }) => {
   ]);
   return (
     <Touchable
-      testID="recent-project"
+      testID={testID}
       onPress={() => openProject(project)}
       style={[styles.card, style]}
     >
@@ -64,11 +71,13 @@ export const RecentProjectCard = ({ project, style }) => {
           </AppText>
           <AppText variant="caption">{describeProject(project)}</AppText>
         </View>
+        {tag && <Pill label={tag} tone="info" />}
         <Icon name="chevron-right" color={palette.textSecondary} />
       </View>
       <View style={styles.footer}>
-        {metrics.data && <Figures metrics={metrics.data} />}
-        {breakdown.data && (
+        {metrics.status === 'loading' && <SkeletonBlock height="auto" />}
+        {metrics.data && <Figures project={project} metrics={metrics.data} />}
+        {metrics.data && breakdown.data && (
           <Sparkline
             values={breakdown.data.quarterlyPsf.map(entry => entry.medianPsf)}
             summary="Median price by quarter"
@@ -82,7 +91,7 @@ export const RecentProjectCard = ({ project, style }) => {
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, gap: spacing.md, padding: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   titles: { flex: 1, gap: 2 },
   footer: { flexGrow: 1, flexDirection: 'row', minHeight: 60, gap: spacing.xl },
   figures: { justifyContent: 'flex-end', gap: spacing.xs },
