@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy import (
     ARRAY,
+    Boolean,
     ColumnElement,
     Double,
     FromClause,
@@ -68,9 +69,7 @@ def build_bound_condition(
 
 
 DISTRICTS = bindparam("districts", type_=ARRAY(Integer))
-MEETS_FILTERS = and_(
-    ProjectMetrics.period_months == PERIOD,
-    ProjectMetrics.volume >= bindparam("min_volume"),
+MEETS_OPTIONAL_FILTERS = and_(
     build_optional_condition(DISTRICTS, ProjectMetrics.district == any_(DISTRICTS)),
     build_slice_condition(ProjectMetrics),
     build_bound_condition(ProjectMetrics.median_psf, ge, "min_psf"),
@@ -78,6 +77,12 @@ MEETS_FILTERS = and_(
     build_bound_condition(ProjectMetrics.yield_pct, ge, "min_yield_pct"),
     build_bound_condition(ProjectMetrics.vs_district_pct, le, "max_vs_district_pct"),
     build_bound_condition(ProjectMetrics.deal_discount_pct, ge, "min_discount_pct"),
+)
+MEETS_FILTERS = and_(
+    ProjectMetrics.period_months == PERIOD,
+    ProjectMetrics.volume >= bindparam("min_volume"),
+    # One test per row instead of one per unset filter.
+    bindparam("is_unfiltered", type_=Boolean) | MEETS_OPTIONAL_FILTERS,
 )
 
 
@@ -95,18 +100,21 @@ def compute_min_volume(criteria: RankingCriteria, preset: Preset | None) -> int:
 
 def build_filter_parameters(criteria: RankingCriteria, preset: Preset | None) -> dict[str, object]:
     """Return the bound parameters of MEETS_FILTERS."""
-    return {
+    optional_filters = {
         **build_slice_parameters(
             segment=criteria.segment, type_filter=criteria.type, tenure=criteria.tenure
         ),
         "districts": criteria.district,
-        "min_volume": compute_min_volume(criteria, preset),
         "min_psf": criteria.min_psf,
         "max_psf": criteria.max_psf,
         "min_yield_pct": criteria.min_yield_pct,
         "max_vs_district_pct": MAX_UNDERVALUED_PCT if preset == "undervalued" else None,
         # Only a project with a deal has a discount.
         "min_discount_pct": 0 if preset == "cheapDeals" else None,
+    }
+    return optional_filters | {
+        "is_unfiltered": all(value is None for value in optional_filters.values()),
+        "min_volume": compute_min_volume(criteria, preset),
     }
 
 

@@ -86,8 +86,8 @@ def get_trend(session: Session, *, market_slice: MarketSlice) -> TrendResponse:
 
 def build_drill_item(row: Sequence[Any], *, as_of_month: date | None) -> JsonObject:
     """Convert a row of DRILL_QUERY to a DrillRow body."""
-    volume, project_id, name, street, district, segment, property_type = row[:7]
-    tenure_class, lease_years, lease_start_year = row[7:]
+    volume, project_id, name, street, district, segment, property_type, *tenure = row
+    tenure_class, lease_years, lease_start_year = tenure
     project = {
         "id": project_id,
         "name": name,
@@ -117,5 +117,5 @@ def list_quarter_projects(
     return {
         "items": [build_drill_item(row, as_of_month=as_of_month) for row in rows],
         "totalCount": len(rows),
-        "totalVolume": sum(row.volume for row in rows),
+        "totalVolume": sum(volume for volume, *_ in rows),
     }
