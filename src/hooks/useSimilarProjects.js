@@ -1,11 +1,14 @@
 import { buildProjectPath } from '../services/projectRequests';
 import { useMarketQuery } from './useMarketQuery';
 
-/** The closest comparable projects. Empty while loading, after a failure, and without a `projectId`. */
+/** The closest comparable projects. `projects` is empty until they load, and without a `projectId`. */
 export const useSimilarProjects = projectId => {
-  const { data } = useMarketQuery({
+  const { data, status } = useMarketQuery({
     path: `${buildProjectPath(projectId)}/nearby`,
     isEnabled: projectId !== undefined,
   });
-  return data?.comparables.map(({ project }) => project) ?? [];
+  return {
+    projects: data?.comparables.map(({ project }) => project) ?? [],
+    isLoading: status === 'loading',
+  };
 };

@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, spacing } from '../../constants/tokens';
 import { getColumnTitle } from '../../domain/rankings/figures';
-import { describeDeal, listRowTags } from '../../domain/rankings/rowText';
+import {
+  describeDeal,
+  listRowTags,
+  UNIT_MIX_LABEL,
+} from '../../domain/rankings/rowText';
 import { AppText } from '../AppText';
 import { cardSurface } from '../Card';
 import { TwoLineCell } from '../TableRows';
@@ -19,6 +23,13 @@ const FIGURE_WIDTHS = {
   matchedYield: 106,
   adjustedGain: 104,
 };
+
+/** The unit mix tag qualifies the capital gain, so it is shown only with that figure. */
+const listCardTags = (row, columnKeys) =>
+  listRowTags(row).filter(
+    ({ label }) =>
+      label !== UNIT_MIX_LABEL || columnKeys.includes('capitalGain'),
+  );
 
 /** A ranked row for a narrow window: the ranked figure beside the name, the others below. */
 export const RankedCard = memo(
@@ -61,7 +72,7 @@ export const RankedCard = memo(
             <TwoLineCell {...describeDeal(row.deal, unit)} />
           </View>
         )}
-        <TagList tags={listRowTags(row)} />
+        <TagList tags={listCardTags(row, columnKeys)} />
         <View style={styles.figures}>
           {columnKeys
             .filter(key => key !== rank)

@@ -91,8 +91,15 @@ export const RankedList = ({
     />
   );
 
+  // A new order remounts the table, which renders one screen of rows and discards stale offsets.
+  // The cards' list also holds the screen's controls, so it stays mounted.
+  const listKey = isCompact
+    ? 'cards'
+    : ranking?.items.map(row => row.project.id).join();
+
   return (
     <DataTable
+      key={listKey}
       label="Ranked projects"
       columns={columns}
       rows={ranking?.items ?? NO_ROWS}

@@ -121,8 +121,8 @@ export const RankingLayout = ({
     <ScreenLayout
       title={title}
       subtitle={joinParts([
-        subtitle,
         ranking?.startMonth && formatPeriod(ranking),
+        subtitle,
       ])}
       actions={isIdle ? [] : [selectAction, ...actions]}
       footer={

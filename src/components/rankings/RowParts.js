@@ -19,7 +19,7 @@ export const ProjectSummary = ({ row }) => {
   const caution = describePriceCaution(row);
   const matchingSales = describeMatchingSales(row);
   return (
-    <View testID="project-summary" style={styles.summary}>
+    <>
       <TwoLineCell
         title={row.project.name}
         detail={describeProject(row.project)}
@@ -34,7 +34,7 @@ export const ProjectSummary = ({ row }) => {
           {matchingSales}
         </AppText>
       )}
-    </View>
+    </>
   );
 };
 
@@ -81,7 +81,6 @@ export const TagList = ({ tags, style }) =>
   );
 
 const styles = StyleSheet.create({
-  summary: { alignSelf: 'stretch' },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

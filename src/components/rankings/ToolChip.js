@@ -52,16 +52,18 @@ export const LikeForLikeChip = ({ isEnabled, onPress }) => (
   />
 );
 
+export const chipShape = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.xs,
+  paddingHorizontal: 10,
+  paddingVertical: spacing.sm,
+  borderWidth: 1,
+  borderRadius: radii.round,
+};
+
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.round,
-  },
+  chip: chipShape,
   text: { flexShrink: 1 },
 });

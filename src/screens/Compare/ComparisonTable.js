@@ -11,6 +11,8 @@ import { useUnit } from '../../hooks/useUnit';
 import { ExplainButton, RemoveButton, RowFigure, RowTitle } from './RowParts';
 import { StackedRow } from './StackedRow';
 
+const COLUMN_FLEXES = { volume: 0.75, yield: 0.9, capitalGain: 1.25 };
+
 const buildColumns = (measureKeys, unit, sort) => [
   {
     key: 'name',
@@ -23,6 +25,7 @@ const buildColumns = (measureKeys, unit, sort) => [
   ...measureKeys.map(key => ({
     key,
     title: getColumnTitle(key, unit),
+    flex: COLUMN_FLEXES[key],
     align: 'right',
     isSortable: true,
     isHighlighted: key === sort?.key,

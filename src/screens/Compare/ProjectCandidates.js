@@ -25,7 +25,7 @@ const Suggestions = ({ firstProjectId, renderProject }) => {
   const recentProjects = useRecentProjects().slice(0, MAX_RECENT_COUNT);
   // Fixed on mount, so that the list does not change under the user's finger.
   const [referenceId] = useState(firstProjectId);
-  const similarProjects = useSimilarProjects(referenceId);
+  const { projects: similarProjects } = useSimilarProjects(referenceId);
 
   if (recentProjects.length + similarProjects.length === 0) {
     return (

@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SeriesDot } from '../../components/portfolios/SeriesDot';
+import { chipShape } from '../../components/rankings/ToolChip';
 import { Touchable } from '../../components/Touchable';
-import { palette, radii, spacing } from '../../constants/tokens';
+import { palette, spacing } from '../../constants/tokens';
 
 const LINE_COUNT = 3;
 
@@ -65,16 +66,7 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -spacing.lg },
   line: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
   target: { justifyContent: 'center' },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: palette.divider,
-    borderRadius: radii.round,
-  },
+  chip: { ...chipShape, borderColor: palette.divider },
   visibleChip: {
     borderColor: palette.actionTint,
     backgroundColor: palette.actionTint,

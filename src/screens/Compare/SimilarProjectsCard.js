@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Icon } from '../../components/Icon';
 import { ProjectRow } from '../../components/ProjectRow';
+import { SkeletonRows } from '../../components/Skeleton';
 import { spacing } from '../../constants/tokens';
 import { getProjectIcon } from '../../domain/labels';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -15,8 +16,8 @@ import { useSimilarProjects } from '../../hooks/useSimilarProjects';
 export const SimilarProjectsCard = ({ portfolio }) => {
   const { addProjects } = useServices().portfolios;
   const { runAction, errorMessage } = useAsyncAction();
-  const projects = useSimilarProjects(portfolio.projectIds[0]);
-  if (projects.length === 0) {
+  const { projects, isLoading } = useSimilarProjects(portfolio.projectIds[0]);
+  if (projects.length === 0 && !isLoading) {
     return (
       <Card style={styles.card}>
         <EmptyState
@@ -34,6 +35,7 @@ export const SimilarProjectsCard = ({ portfolio }) => {
       style={styles.card}
     >
       <ErrorBanner message={errorMessage} />
+      {isLoading && <SkeletonRows rowCount={4} />}
       <View>
         {projects.map((project, index) => (
           <ProjectRow

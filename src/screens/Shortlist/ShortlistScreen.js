@@ -57,7 +57,17 @@ export const ShortlistScreen = ({ route }) => {
     keepsPreviousData: true,
   });
   const ranking = query.data;
-  const view = useRankingView({ ranking, preset, sort, onSortChange: setSort });
+  // The previous rows keep their own preset's columns until the new ones arrive.
+  const [shownPreset, setShownPreset] = useState(preset);
+  if (shownPreset !== preset && !query.isPreviousData) {
+    setShownPreset(preset);
+  }
+  const view = useRankingView({
+    ranking,
+    preset: shownPreset,
+    sort,
+    onSortChange: setSort,
+  });
   const { pdfAction, reportDialog } = useRankingReportDialog({
     kind: 'shortlist',
     query,
