@@ -83,6 +83,14 @@ export const scenes = {
       .click();
   },
 
+  'row-buying-costs': async ({ page }) => {
+    await scanAround(page, STATION);
+    await getRankedRows(page)
+      .first()
+      .getByRole('button', { name: /^Explain/ })
+      .click();
+  },
+
   empty: ({ page }) => scanAround(page, 'Tuas Link MRT'),
 
   'location-blocked': showLocationOutcome(

@@ -2,23 +2,16 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from './useServices';
 
-const IDLE_PROGRESS = { status: 'idle', savedCount: 0, totalCount: 0 };
-
 /**
  * Saves whole Project pages for offline use. `status` is 'idle', 'saving',
- * 'saved' or 'failed', and the counts are of projects. Unmounting cancels.
+ * 'saved' or 'failed', and `savedCount` counts projects. Unmounting cancels.
  */
 export const useOfflineSave = () => {
   const { offlineStorage } = useServices();
-  const [progress, setProgress] = useState(IDLE_PROGRESS);
+  const [progress, setProgress] = useState({ status: 'idle', savedCount: 0 });
   const abortControllerRef = useRef(null);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  const cancel = useCallback(() => {
-    abortControllerRef.current?.abort();
-    setProgress(IDLE_PROGRESS);
-  }, []);
 
   const saveProjects = useCallback(
     async (projectIds, extraRequests) => {
@@ -31,8 +24,7 @@ export const useOfflineSave = () => {
         }
       };
 
-      const totalCount = projectIds.length;
-      setProgress({ status: 'saving', savedCount: 0, totalCount });
+      setProgress({ status: 'saving', savedCount: 0 });
       try {
         await offlineStorage.saveProjects({
           projectIds,
@@ -48,5 +40,5 @@ export const useOfflineSave = () => {
     [offlineStorage],
   );
 
-  return { ...progress, saveProjects, cancel };
+  return { ...progress, saveProjects };
 };

@@ -18,7 +18,7 @@ export const changePreset = (settings, preset) =>
     ? settings
     : { ...settings, preset, sort: buildPresetSettings(preset).sort };
 
-export const getEffectivePeriod = ({ preset, periodMonths }) =>
+const getEffectivePeriod = ({ preset, periodMonths }) =>
   getPreset(preset).fixedPeriodMonths ?? periodMonths;
 
 /** The fields of a saved filter, whose criteria also hold the rank and order. */
