@@ -114,6 +114,12 @@ def test_the_command_names_a_missing_database_url():
     assert "set DATABASE_URL" in result.stderr
 
 
+def test_the_command_names_an_outdated_schema(invoke_import, isolated_connection):
+    isolated_connection.execute(text("ALTER TABLE project_metrics DROP COLUMN volume CASCADE"))
+
+    assert "run `alembic upgrade head`" in invoke_import(OLD_SNAPSHOT).stderr
+
+
 def test_the_rebuild_command_recomputes_the_measures(
     invoke_import, isolated_database_url, isolated_client, isolated_connection
 ):
