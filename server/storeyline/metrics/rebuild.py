@@ -13,7 +13,13 @@ from storeyline.metrics.peers import compute_district_medians, compute_nearby_me
 from storeyline.metrics.periods import Period, format_period_bounds, format_quarter
 from storeyline.metrics.records import Sale, load_rent_summaries, stream_sales
 from storeyline.metrics.schemas import Deal, ProjectMetricsResponse
-from storeyline.metrics.statistics import EMPTY_MEDIAN, Median, compute_change_pct, compute_median
+from storeyline.metrics.statistics import (
+    EMPTY_MEDIAN,
+    MIN_RECORD_COUNT,
+    Median,
+    compute_change_pct,
+    compute_median,
+)
 from storeyline.metrics.storage import replace_rows
 from storeyline.metrics.summaries import PeriodSummary, summarize_project
 from storeyline.projects.models import Project
@@ -94,6 +100,11 @@ def build_size_rows(summaries: Sequence[PeriodSummary]) -> Iterator[TableRow]:
             }
 
 
+def get_storage_order(summary: PeriodSummary) -> tuple[int, float]:
+    """Store rows so that both a volume filter and a radius read adjacent pages."""
+    return min(summary.volume, MIN_RECORD_COUNT), summary.project.lat or 0
+
+
 def build_metrics_rows(
     summaries: Sequence[PeriodSummary],
     *,
@@ -107,7 +118,9 @@ def build_metrics_rows(
     ranked_summaries = sorted(
         summaries, key=lambda item: (-item.volume, item.project.name.casefold(), item.project.id)
     )
-    for volume_rank, summary in enumerate(ranked_summaries):
+    for volume_rank, summary in sorted(
+        enumerate(ranked_summaries), key=lambda item: get_storage_order(item[1])
+    ):
         project = summary.project
         deal = deals.get((project.id, summary.period))
         metrics = build_metrics(
