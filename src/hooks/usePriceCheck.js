@@ -32,7 +32,15 @@ const useEstimate = ({ projectPath, home, soldSizes }) => {
     isEnabled: home !== null && requestedHome !== null,
     keepsPreviousData: true,
   });
-  return { query, isOutdated: query.isPreviousData || home !== requestedHome };
+  const estimate = useMemo(
+    () => query.data && roundEstimate(query.data),
+    [query.data],
+  );
+  return {
+    estimateQuery: query,
+    estimate,
+    isOutdated: query.isPreviousData || home !== requestedHome,
+  };
 };
 
 /**
@@ -66,7 +74,7 @@ export const usePriceCheck = ({ projectId, areaSqft, floor, askingPrice }) => {
     () => typedAreaSqft && { areaSqft: typedAreaSqft, floor: typedFloor },
     [typedAreaSqft, typedFloor],
   );
-  const { query: estimateQuery, isOutdated } = useEstimate({
+  const estimateState = useEstimate({
     projectPath,
     home,
     soldSizes,
@@ -78,8 +86,6 @@ export const usePriceCheck = ({ projectId, areaSqft, floor, askingPrice }) => {
     sizeOptions: listSizeOptions(soldSizes, unit),
     projectQuery,
     salesQuery,
-    estimateQuery,
-    estimate: estimateQuery.data && roundEstimate(estimateQuery.data),
-    isOutdated,
+    ...estimateState,
   };
 };

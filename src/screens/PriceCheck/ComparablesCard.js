@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -99,7 +100,7 @@ const ComparableItem = ({ row }) => (
   </View>
 );
 
-export const ComparablesCard = ({ estimate }) => {
+export const ComparablesCard = memo(({ estimate }) => {
   const { isPhone } = useLayout();
   const unit = useUnit();
   const rows = estimate.comparables.map(item => describeComparable(item, unit));
@@ -118,7 +119,7 @@ export const ComparablesCard = ({ estimate }) => {
       )}
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
