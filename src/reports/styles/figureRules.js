@@ -130,7 +130,6 @@ export const FIGURE_RULES = css`
   .bar-row strong {
     width: 46px;
     text-align: right;
-    font-variant-numeric: tabular-nums;
   }
   .tower {
     max-height: 860px;

@@ -6,7 +6,6 @@ export const TABLE_RULES = css`
     width: 100%;
     border-collapse: collapse;
     table-layout: fixed;
-    font-variant-numeric: tabular-nums;
   }
   thead {
     display: table-header-group;
