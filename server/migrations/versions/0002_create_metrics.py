@@ -73,6 +73,21 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "deal_candidates",
+        sa.Column("period_months", sa.SmallInteger(), nullable=False),
+        sa.Column("project_id", sa.Text(), nullable=False),
+        sa.Column("preference_rank", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("area_sqft", sa.Double(), nullable=False),
+        sa.Column("discount_pct", sa.Double(), nullable=False),
+        sa.Column("vs_estimate_pct", sa.Double(), nullable=True),
+        sa.Column("is_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("deal_json", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "period_months", "project_id", "preference_rank", name=op.f("pk_deal_candidates")
+        ),
+    )
+    op.create_table(
         "quarterly_prices",
         sa.Column("project_id", sa.Text(), nullable=False),
         sa.Column("quarter", sa.Text(), nullable=False),
@@ -115,6 +130,7 @@ def downgrade() -> None:
     op.drop_table("project_search_entries")
     op.drop_table("places")
     op.drop_table("quarterly_prices")
+    op.drop_table("deal_candidates")
     op.drop_table("size_prices")
     op.drop_table("metrics_documents")
     op.drop_table("project_metrics")

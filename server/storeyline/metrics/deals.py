@@ -1,6 +1,6 @@
-"""Chooses the sale that represents a project in Cheap deals."""
+"""Finds and orders the sales that can represent a project in Cheap deals."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Mapping, Sequence
 
 from sqlalchemy import ARRAY, BigInteger, any_, literal, select
 from sqlalchemy.orm import Session
@@ -45,8 +45,8 @@ def build_deal(sale: Transaction, summary: PeriodSummary, estimated_price: int |
 
 def select_deals(
     session: Session, *, summaries: Sequence[PeriodSummary], valuation_sales: PricedSales
-) -> dict[tuple[str, Period], Deal]:
-    """Pick a confirmed deal over an unconfirmed one, then the greatest discount."""
+) -> dict[tuple[str, Period], list[Deal]]:
+    """Order each project's deals: confirmed before unconfirmed, then by descending discount."""
     sale_ids = sorted({sale.id for summary in summaries for sale in summary.deal_candidates})
     if not sale_ids:
         return {}
@@ -54,13 +54,29 @@ def select_deals(
     query = select(Transaction).where(Transaction.id == any_(literal(sale_ids, ARRAY(BigInteger))))
     sales_by_id = {sale.id: sale for sale in session.scalars(query)}
     return {
-        (summary.project.id, summary.period): max(
+        (summary.project.id, summary.period): sorted(
             (
                 build_deal(sales_by_id[sale.id], summary, estimated_prices.get(sale.id))
                 for sale in summary.deal_candidates
             ),
             key=lambda deal: (deal.is_confirmed, deal.discount_pct, deal.date, deal.transaction_id),
+            reverse=True,
         )
         for summary in summaries
         if summary.deal_candidates
     }
+
+
+def build_deal_rows(
+    deals: Mapping[tuple[str, Period], Sequence[Deal]],
+) -> Iterator[dict[str, object]]:
+    """Yield the columns of DealCandidate."""
+    for (project_id, period), project_deals in deals.items():
+        for preference_rank, deal in enumerate(project_deals):
+            yield {
+                **vars(deal),
+                "period_months": period.value,
+                "project_id": project_id,
+                "preference_rank": preference_rank,
+                "deal_json": deal.model_dump_json(by_alias=True),
+            }

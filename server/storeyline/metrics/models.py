@@ -77,6 +77,21 @@ class SizePrices(ProjectPeriodKey, Base):
     prices: Mapped[list[int]] = mapped_column(ARRAY(BigInteger))
 
 
+class DealCandidate(ProjectPeriodKey, Base):
+    """Every deal of a project, for a price or size filter that excludes the preferred one."""
+
+    __tablename__ = "deal_candidates"
+
+    # 0 is the deal that ProjectMetrics and MetricsDocument describe.
+    preference_rank: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    price: Mapped[int] = mapped_column(BigInteger)
+    area_sqft: Mapped[float]
+    discount_pct: Mapped[float]
+    vs_estimate_pct: Mapped[float | None]
+    is_confirmed: Mapped[bool]
+    deal_json: Mapped[str] = mapped_column(Text)
+
+
 class QuarterlyPrice(Base):
     __tablename__ = "quarterly_prices"
 

@@ -7,8 +7,14 @@ from datetime import date
 from sqlalchemy.orm import Session
 
 from storeyline.gazetteer.distance import build_position
-from storeyline.metrics.deals import select_deals
-from storeyline.metrics.models import MetricsDocument, ProjectMetrics, QuarterlyPrice, SizePrices
+from storeyline.metrics.deals import build_deal_rows, select_deals
+from storeyline.metrics.models import (
+    DealCandidate,
+    MetricsDocument,
+    ProjectMetrics,
+    QuarterlyPrice,
+    SizePrices,
+)
 from storeyline.metrics.peers import compute_district_medians, compute_nearby_medians
 from storeyline.metrics.periods import Period, format_period_bounds, format_quarter
 from storeyline.metrics.records import Sale, load_rent_summaries, stream_sales
@@ -109,7 +115,7 @@ def build_metrics_rows(
     summaries: Sequence[PeriodSummary],
     *,
     as_of_month: date | None,
-    deals: Mapping[tuple[str, Period], Deal],
+    deals: Mapping[tuple[str, Period], Sequence[Deal]],
     project_documents: Mapping[str, str],
 ) -> Iterator[TableRow]:
     """Yield the columns of ProjectMetrics and MetricsDocument for one period's `summaries`."""
@@ -122,7 +128,7 @@ def build_metrics_rows(
         enumerate(ranked_summaries), key=lambda item: get_storage_order(item[1])
     ):
         project = summary.project
-        deal = deals.get((project.id, summary.period))
+        deal = next(iter(deals.get((project.id, summary.period), ())), None)
         metrics = build_metrics(
             summary,
             as_of_month=as_of_month,
@@ -204,4 +210,5 @@ def rebuild_metrics(
     replace_rows(session, ProjectMetrics, metrics_rows)
     replace_rows(session, MetricsDocument, metrics_rows)
     replace_rows(session, SizePrices, build_size_rows(summaries))
+    replace_rows(session, DealCandidate, build_deal_rows(deals))
     replace_rows(session, QuarterlyPrice, quarterly_rows)

@@ -36,7 +36,11 @@ from storeyline.projects.conditions import (
     build_slice_parameters,
 )
 from storeyline.rankings.parameters import Order, Preset, Rank, RankingCriteria
-from storeyline.rankings.sale_filter import build_matching_sales, build_sale_condition
+from storeyline.rankings.sale_filter import (
+    MATCHING_DEAL,
+    build_matching_sales,
+    build_sale_condition,
+)
 
 MAX_ROW_COUNT = 100
 MAX_UNDERVALUED_PCT = -10
@@ -58,6 +62,11 @@ SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
     "distance": [CHORD],
     "discount": [ProjectMetrics.is_deal_confirmed, ProjectMetrics.deal_discount_pct],
     "vsEstimate": [ProjectMetrics.deal_vs_estimate_pct],
+}
+MATCHING_DEAL_SORT_KEYS: dict[Rank, list[SQLColumnExpression[Any]]] = {
+    **SORT_KEYS,
+    "discount": [MATCHING_DEAL.c.is_confirmed, MATCHING_DEAL.c.discount_pct],
+    "vsEstimate": [MATCHING_DEAL.c.vs_estimate_pct],
 }
 
 
@@ -127,32 +136,33 @@ def list_sort_columns(
 
 @cache
 def build_ranking_query(
-    *, has_radius: bool, has_sale_filter: bool, rank: Rank, order: Order
+    *, has_radius: bool, has_sale_filter: bool, has_deal: bool, rank: Rank, order: Order
 ) -> Select[*tuple[Any, ...]]:
     """Rank and cap on the narrow table, then fetch the documents of those rows only.
 
     The statement is cached, since building it takes longer than running it.
     """
+    has_deal_filter = has_deal and has_sale_filter
+    sort_keys = (MATCHING_DEAL_SORT_KEYS if has_deal_filter else SORT_KEYS)[rank]
     labels: list[Label[Any]] = [
-        key.label(f"sort_key_{index}") for index, key in enumerate(SORT_KEYS[rank])
+        key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
     ]
-    conditions = [MEETS_FILTERS]
+    candidates = select(
+        ProjectMetrics.project_id,
+        ProjectMetrics.volume_rank,
+        (CHORD if has_radius else null()).label("chord"),
+        *labels,
+    ).where(MEETS_FILTERS)
     if has_radius:
-        conditions.append(build_radius_condition(ProjectMetrics))
-    if has_sale_filter:
-        conditions.append(build_sale_condition())
-    # Materialized, because under a LIMIT the planner would sort every row to start fast.
-    matches = (
-        select(
-            ProjectMetrics.project_id,
-            ProjectMetrics.volume_rank,
-            (CHORD if has_radius else null()).label("chord"),
-            *labels,
+        candidates = candidates.where(build_radius_condition(ProjectMetrics))
+    if has_deal_filter:
+        candidates = candidates.join_from(ProjectMetrics, MATCHING_DEAL, true()).add_columns(
+            MATCHING_DEAL.c.deal_json
         )
-        .where(*conditions)
-        .cte("matches")
-        .prefix_with("MATERIALIZED")
-    )
+    elif has_sale_filter:
+        candidates = candidates.where(build_sale_condition())
+    # Materialized, because under a LIMIT the planner would sort every row to start fast.
+    matches = candidates.cte("matches").prefix_with("MATERIALIZED")
     top = (
         select(matches)
         .order_by(*list_sort_columns(matches, labels, order))
@@ -165,7 +175,7 @@ def build_ranking_query(
             top.c.chord,
             MetricsDocument.project_json,
             MetricsDocument.metrics_json,
-            MetricsDocument.deal_json,
+            top.c.deal_json if has_deal_filter else MetricsDocument.deal_json,
         )
         .join_from(top, MetricsDocument, MetricsDocument.project_id == top.c.project_id)
         .where(MetricsDocument.period_months == PERIOD)

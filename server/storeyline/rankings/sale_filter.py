@@ -19,7 +19,7 @@ from sqlalchemy import (
     true,
 )
 
-from storeyline.metrics.models import ProjectMetrics, SizePrices
+from storeyline.metrics.models import DealCandidate, ProjectMetrics, SizePrices
 from storeyline.rankings.parameters import RankingCriteria
 
 # Above any price or area, and within a bigint.
@@ -37,6 +37,20 @@ HAS_MATCHING_PRICES = and_(
     SizePrices.period_months == bindparam("period", type_=Integer),
     SizePrices.area_sqft.between(MIN_AREA, MAX_AREA),
     FIRST_PRICE_INDEX <= LAST_PRICE_INDEX,
+)
+
+# The preferred deal of a ProjectMetrics row, among those within the bounds.
+MATCHING_DEAL = (
+    select(DealCandidate)
+    .where(
+        DealCandidate.period_months == ProjectMetrics.period_months,
+        DealCandidate.project_id == ProjectMetrics.project_id,
+        DealCandidate.price.between(MIN_PRICE, MAX_PRICE),
+        DealCandidate.area_sqft.between(MIN_AREA, MAX_AREA),
+    )
+    .order_by(DealCandidate.preference_rank)
+    .limit(1)
+    .lateral("matching_deal")
 )
 
 

@@ -65,6 +65,7 @@ def rank_projects(
     query = build_ranking_query(
         has_radius=circle is not None,
         has_sale_filter=criteria.has_sale_filter,
+        has_deal=preset == "cheapDeals",
         rank=rank,
         order=order,
     )

@@ -80,6 +80,37 @@ def test_confirmed_deal_ranks_above_a_greater_unconfirmed_discount(session, list
     ]
 
 
+@pytest.mark.parametrize(
+    ("params", "expected_prices"),
+    [
+        ({"maxPrice": 2_000_000}, [1_600_000]),
+        ({"maxAreaSqft": 1000}, [1_600_000]),
+        ({"minPrice": 1_900_000}, [3_000_000]),
+        ({"minPrice": 1_900_000, "maxPrice": 2_000_000}, []),
+        ({"minPrice": 1_900_000, "maxAreaSqft": 1000}, []),
+    ],
+)
+def test_deal_itself_meets_the_price_and_size_filters(session, list_deals, params, expected_prices):
+    project = create_traded_project(session)
+    create_sale(session, project, psf=1000, area_sqft=3000)
+    create_sale(session, project, psf=1600)
+    create_sale(session, project, psf=1700)
+
+    assert [deal["price"] for deal in list_deals(**params)] == expected_prices
+
+
+@pytest.mark.parametrize("rank", ["discount", "vsEstimate"])
+def test_filtered_rows_rank_by_the_deal_that_they_show(session, list_deals, rank):
+    project = create_traded_project(session)
+    create_sale(session, project, psf=1000)
+    create_sale(session, project, psf=1600)
+    create_sale(session, create_traded_project(session), psf=1400)
+
+    deals = list_deals(minPrice=1_200_000, rank=rank)
+
+    assert [deal["price"] for deal in deals] == [1_400_000, 1_600_000]
+
+
 def test_other_presets_carry_no_deal(session, read_ranking):
     create_sale(session, create_traded_project(session), psf=1000)
 
