@@ -61,14 +61,19 @@ const listDefaultKeys = (ranking, preset) => {
     : keys;
 };
 
-/** A like-for-like rank keeps the usual columns, price among them, in their like-for-like form. */
+/**
+ * A like-for-like rank keeps the usual columns in their like-for-like form. Those are wider, so
+ * the total price is omitted.
+ */
 const listMeasureKeys = (ranking, preset, isLikeForLike) => {
   const { rank } = ranking;
   const defaultKeys = listDefaultKeys(ranking, preset);
   if (isLikeForLikeRank(rank)) {
     return [
       findPlainRank(rank),
-      ...defaultKeys.map(key => getCounterpartRank(key, true)),
+      ...defaultKeys
+        .filter(key => key !== 'totalPrice')
+        .map(key => getCounterpartRank(key, true)),
     ];
   }
   return isLikeForLike ? [...LIKE_FOR_LIKE_KEYS, ...defaultKeys] : defaultKeys;
