@@ -60,7 +60,9 @@ const LoanLimitsCard = ({ result }) => {
           <View key={key} accessible style={styles.limit}>
             <View style={styles.limitRow}>
               <View style={styles.limitLabel}>
-                <AppText variant="bodyStrong">{label}</AppText>
+                <AppText variant="bodyStrong" style={styles.limitName}>
+                  {label}
+                </AppText>
                 {isBinding && <Pill label="Sets the price" tone="info" />}
               </View>
               <AppText variant="numberStrong">{formatSgd(loan)}</AppText>
@@ -113,6 +115,7 @@ export const AffordabilityResult = ({ inputs, result, headline }) => {
 const styles = StyleSheet.create({
   limit: { gap: 6 },
   limitRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  limitName: { flexShrink: 1 },
   limitLabel: {
     flex: 1,
     flexDirection: 'row',

@@ -20,7 +20,9 @@ const RateRow = ({ dates, ratePct, maxRatePct, duty, hasSaleDate }) => (
         {ratePct}%
       </AppText>
       <View style={styles.dates}>
-        <AppText variant="number">{dates}</AppText>
+        <AppText variant="number" style={styles.dateText}>
+          {dates}
+        </AppText>
         {hasSaleDate && (
           <Pill label="Your sale" tone="info" style={styles.pill} />
         )}
@@ -108,5 +110,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  dateText: { flexShrink: 1 },
   pill: { backgroundColor: palette.surface },
 });
