@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 
 from sqlalchemy.orm import Session
 
+from storeyline.imports.reader import TableReader
 from storeyline.imports.registry import ProjectRegistry
 from storeyline.imports.schemas import ImportOptions
 
@@ -13,4 +14,5 @@ class ImportContext:
     session: Session
     options: ImportOptions
     registry: ProjectRegistry
+    reader: TableReader
     unmatched_names: set[str] = field(default_factory=set)

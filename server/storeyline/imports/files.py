@@ -29,7 +29,7 @@ class InputFile(NamedTuple):
 
 @dataclass(frozen=True)
 class Source:
-    """An identified file or worksheet. It holds no content, so memory is used one at a time."""
+    """An identified file or worksheet. It holds no content, so only tables in use take memory."""
 
     name: str
     layout: Layout

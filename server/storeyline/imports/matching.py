@@ -4,8 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable, Hashable, Iterable
 from typing import Generic
 
-from sqlalchemy.orm import Session
-
+from storeyline.imports.context import ImportContext
 from storeyline.imports.errors import ImportFailedError
 from storeyline.imports.records import RecordT, write_records
 from storeyline.imports.schemas import FileSummary
@@ -61,13 +60,14 @@ class ChangeSet(Generic[RecordT]):
                 "the file again, or pass --allow-removals if the records were withdrawn"
             )
 
-    def write_changes(self, session: Session, summary: FileSummary) -> None:
+    def write_changes(self, context: ImportContext, summary: FileSummary) -> None:
         """Apply the changes and add their counts to `summary`."""
         write_records(
-            session,
+            context.session,
             self.record_type,
             deleted=self.removed + [stored for stored, _ in self.replaced],
             inserted=self.added + [replacement for _, replacement in self.replaced],
+            on_rows_sent=context.reader.prefetch_table,
         )
         summary.added_count += len(self.added)
         summary.replaced_count += len(self.replaced)

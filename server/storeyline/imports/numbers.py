@@ -20,12 +20,13 @@ _DECIMAL_SEPARATOR = re.compile(r"([.,])(?:\d{1,2}|\d{4,})$")
 
 def parse_decimal(text: str) -> float:
     """Parse a number that has no thousands separator, with a decimal point or comma."""
-    if match := _EXPONENT.fullmatch(text):
+    if not _UNGROUPED.fullmatch(text):
+        match = _EXPONENT.fullmatch(text)
+        if not match:
+            raise InvalidValueError("expected a number")
         # Excel saves 1327000 in a narrow column as 1.33E+06.
         if len(match[1] or "") < int(match[2]):
             raise InvalidValueError("rounded by exponent notation; save the number in full")
-    elif not _UNGROUPED.fullmatch(text):
-        raise InvalidValueError("expected a number")
     return float(text.replace(",", "."))
 
 

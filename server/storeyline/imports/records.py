@@ -1,6 +1,6 @@
 """Sales and rental contracts as tuples, and their bulk reads and writes."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from datetime import date
 from itertools import repeat
 from operator import attrgetter
@@ -102,6 +102,7 @@ def write_records(
     *,
     deleted: Sequence[RecordT],
     inserted: Sequence[RecordT],
+    on_rows_sent: Callable[[], object] | None = None,
 ) -> None:
     model = _MODELS[record_type]
     if deleted:
@@ -111,7 +112,8 @@ def write_records(
         # In the order of the project index, which PostgreSQL then updates faster.
         records = sorted(inserted, key=attrgetter("project_id"))
         rows = (record[:-1] for record in records)
-        copy_rows(session, model, record_type._fields[:-1], rows, is_binary=True)
+        column_names = record_type._fields[:-1]
+        copy_rows(session, model, column_names, rows, is_binary=True, on_rows_sent=on_rows_sent)
 
 
 def copy_rows(
@@ -121,10 +123,12 @@ def copy_rows(
     rows: Iterable[Sequence[Any]],
     *,
     is_binary: bool = False,
+    on_rows_sent: Callable[[], object] | None = None,
 ) -> None:
     """Insert `rows` with COPY, in the session's transaction.
 
     The binary format is faster, but has no casts: each value must have its column's type.
+    `on_rows_sent` runs while PostgreSQL inserts the buffered rows, so it must not use `session`.
     """
     connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
     table = sql.Identifier(model.__tablename__)
@@ -138,3 +142,5 @@ def copy_rows(
             copy.set_types([column.type_code for column in header.description or []])
         for row in rows:
             copy.write_row(row)
+        if on_rows_sent:
+            on_rows_sent()

@@ -31,7 +31,7 @@ def load_listings(context: ImportContext, table: Table, summary: FileSummary) ->
     comparison = Comparison(load_records(context.session, Offer), offers)
     changes.already_stored_count = len(comparison.take_pairs(lambda offer: offer[:-1]))
     changes.added, changes.removed = comparison.incoming, comparison.stored
-    changes.write_changes(context.session, summary)
+    changes.write_changes(context, summary)
 
 
 def load_project_attributes(context: ImportContext, table: Table, summary: FileSummary) -> None:

@@ -39,7 +39,7 @@ def load_rentals_json(context: ImportContext, table: Table, summary: FileSummary
     changes.removed = [r for r in comparison.stored if r.project_id not in incomplete_projects]
     if not context.options.allow_removals:
         changes.check_removals(summary.name, scope_row_count)
-    changes.write_changes(context.session, summary)
+    changes.write_changes(context, summary)
 
     covered = _load_coverage(context, months)
     for month in months:
@@ -62,7 +62,7 @@ def load_rentals_download(context: ImportContext, table: Table, summary: FileSum
         summary.notes.append(
             f"Skipped {changes.skipped_count:,} unmatched rows in months that a JSON file covers."
         )
-    changes.write_changes(context.session, summary)
+    changes.write_changes(context, summary)
 
 
 def _compare_with_stored(

@@ -56,7 +56,7 @@ def load_sales_snapshot(context: ImportContext, table: Table, summary: FileSumma
     if not context.options.allow_removals:
         scope = [s for s in stored if authority.get((s.district, s.month)) is Authority.REPLACE]
         changes.check_removals(summary.name, len(scope))
-    changes.write_changes(context.session, summary)
+    changes.write_changes(context, summary)
     if not is_stored:
         context.session.add(snapshot)
 
@@ -79,7 +79,7 @@ def load_sales_download(context: ImportContext, table: Table, summary: FileSumma
         summary.notes.append(
             f"Skipped {changes.skipped_count:,} unmatched rows in months that a snapshot covers."
         )
-    changes.write_changes(context.session, summary)
+    changes.write_changes(context, summary)
 
 
 def _align_with_stored(

@@ -16,6 +16,7 @@ from storeyline.imports.files import InputFile, Source, identify_sources
 from storeyline.imports.locks import acquire_import_lock
 from storeyline.imports.names import DAMAGED_CHARACTER
 from storeyline.imports.project_facts import refresh_projects
+from storeyline.imports.reader import TableReader
 from storeyline.imports.registry import ProjectRegistry
 from storeyline.imports.schemas import FileSummary, ImportOptions, ImportSummary
 from storeyline.imports.tables import Table
@@ -100,7 +101,7 @@ def _load_sources(
     report_progress: ProgressListener,
 ) -> ImportSummary:
     has_replaced_sample = dataset_state.separate_sample_data(session, is_sample=options.sample)
-    context = ImportContext(session, options, ProjectRegistry(session))
+    context = ImportContext(session, options, ProjectRegistry(session), TableReader(sources))
     total_bytes, loaded_bytes = sum(source.size_bytes for source in sources), 0
     file_summaries = []
     for source in sources:
@@ -142,7 +143,7 @@ def _load_sources(
 
 
 def _load_source(context: ImportContext, source: Source) -> FileSummary:
-    table = source.read_table()
+    table = context.reader.read_next_table()
     if table.errors and not context.options.skip_invalid:
         raise ImportFailedError(_describe_invalid_rows(source.name, table.errors))
     summary = FileSummary(

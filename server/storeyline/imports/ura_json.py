@@ -1,14 +1,14 @@
 """Flattens the JSON of the URA Data Service into columns."""
 
 import re
+import sys
 from bisect import bisect_left
-from itertools import repeat
 from typing import Any
 
 import orjson
 
 from storeyline.imports.errors import UnreadableFileError
-from storeyline.imports.layouts import JSON_ENTRY_HEADERS, RENTALS_JSON, SALES_JSON, Layout
+from storeyline.imports.layouts import JSON_ENTRY_HEADERS, RENTALS_JSON, SALES_JSON, Column, Layout
 from storeyline.imports.tables import TextTable, quote_value
 
 _ROW_KEYS = {SALES_JSON: "transaction", RENTALS_JSON: "rental"}
@@ -35,17 +35,17 @@ def flatten_entries(layout: Layout, text: str) -> TextTable:
         rows += entry_rows
         entry_indexes += [index] * len(entry_rows)
 
-    cells = {}
+    entry_columns: list[Column] = []
+    row_columns: list[Column] = []
     for column in layout.columns:
         key = column.headers[0]
         holders = entries if key in JSON_ENTRY_HEADERS else rows
         if column.is_required and rows and not any(key in holder for holder in holders):
             raise UnreadableFileError(f"no entry or row has the key '{key}'")
-        if holders is entries:
-            entry_cells = _collect_cells(entries, key)
-            cells[column.field] = list(map(entry_cells.__getitem__, entry_indexes))
-        else:
-            cells[column.field] = _collect_cells(rows, key)
+        (entry_columns if holders is entries else row_columns).append(column)
+    cells = _collect_cells(rows, row_columns)
+    for field, entry_cells in _collect_cells(entries, entry_columns).items():
+        cells[field] = list(map(entry_cells.__getitem__, entry_indexes))
     names = cells["name"]
 
     def describe_row(row_index: int) -> str:
@@ -57,9 +57,15 @@ def flatten_entries(layout: Layout, text: str) -> TextTable:
     return TextTable(cells, describe_row, entry_indexes=entry_indexes)
 
 
-def _collect_cells(objects: list[dict[str, Any]], key: str) -> list[str]:
-    cells = list(map(dict.get, objects, repeat(key)))
-    return [cell if type(cell) is str else "" if cell is None else str(cell) for cell in cells]
+def _collect_cells(objects: list[dict[str, Any]], columns: list[Column]) -> dict[str, list[str]]:
+    """Return the cells of each field. Equal cells share a string, which speeds up later passes."""
+    keys = [column.headers[0] for column in columns]
+    cells = [
+        sys.intern(value if type(value) is str else "" if value is None else str(value))
+        for json_object in objects
+        for value in map(json_object.get, keys)
+    ]
+    return {column.field: cells[offset :: len(keys)] for offset, column in enumerate(columns)}
 
 
 def _load_entries(text: str) -> list[Any]:

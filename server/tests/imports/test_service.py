@@ -54,6 +54,15 @@ def test_an_invalid_row_undoes_the_files_before_it(importer):
     assert (importer.list_sales(), importer.get_dataset()) == ([], None)
 
 
+def test_a_parse_failure_during_copy_undoes_the_files_before_it(importer):
+    truncated_rentals = build_rentals_json([LeaseRow()])[:-3]
+
+    with pytest.raises(ImportFailedError, match="invalid or truncated JSON"):
+        importer.import_files(VALID_CSV, truncated_rentals)
+
+    assert importer.list_sales() == []
+
+
 def test_skip_invalid_imports_the_rest_and_lists_the_skipped(importer):
     summary = importer.import_file(VALID_CSV.replace('"1,500,000"', "0"), skip_invalid=True)
 
