@@ -1,6 +1,7 @@
 """The valuation models as of one month, fitted to the sales known by then."""
 
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 
 import numpy as np
@@ -14,6 +15,10 @@ from storeyline.valuation.project_model import ProjectModel
 
 # Older sales are not used.
 HISTORY_MONTHS = 72
+# NumPy releases the GIL, so market fits run in parallel. Each holds its own feature matrix.
+FIT_THREAD_COUNT = 2
+
+SaleEstimate = tuple[np.void, Estimate | UnavailableReason]
 
 
 @dataclass(frozen=True)
@@ -55,14 +60,23 @@ def fit_snapshot(
 
 def replay_estimates(
     priced_sales: PricedSales, *, targets: Records, lead_months: int
-) -> Iterator[tuple[np.void, Estimate | UnavailableReason]]:
+) -> Iterator[SaleEstimate]:
     """Estimate each sale of `targets` from the sales at least `lead_months` months older."""
-    for month in np.unique(targets["month"]).tolist():
+
+    def estimate_month(month: int) -> list[SaleEstimate]:
         snapshot = fit_snapshot(
             priced_sales, last_known_month=month - lead_months, target_month=month
         )
         month_targets = targets[targets["month"] == month]
+        estimates = []
         for project_index in np.unique(month_targets["project_index"]).tolist():
             model = snapshot.fit_project(project_index) if snapshot else None
-            for sale in month_targets[month_targets["project_index"] == project_index]:
-                yield sale, estimate_unit(model, area_sqft=sale["area_sqft"], floor=sale["floor"])
+            estimates += [
+                (sale, estimate_unit(model, area_sqft=sale["area_sqft"], floor=sale["floor"]))
+                for sale in month_targets[month_targets["project_index"] == project_index]
+            ]
+        return estimates
+
+    with ThreadPoolExecutor(FIT_THREAD_COUNT) as executor:
+        for estimates in executor.map(estimate_month, np.unique(targets["month"]).tolist()):
+            yield from estimates
