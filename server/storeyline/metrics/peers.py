@@ -1,6 +1,7 @@
 """The medians that a project is measured against: its district's and its neighbours'."""
 
 import math
+import statistics
 from collections import defaultdict
 from collections.abc import Hashable, Sequence
 from typing import NamedTuple
@@ -14,8 +15,13 @@ from storeyline.metrics.summaries import PeriodSummary
 from storeyline.projects.conditions import get_type_group
 from storeyline.projects.models import Project
 
-# The second radius applies when the first has too few resales.
+# The second radius applies when the first has too few projects or resales.
 NEIGHBOUR_RADII_KM = (1.5, 3)
+# One project, or a few resales, can be far from the area's price level.
+MIN_NEIGHBOUR_COUNT = 2
+MIN_NEARBY_SALE_COUNT = 10
+# The price per sq ft of land falls steeply as the plot grows.
+MAX_PLOT_AREA_RATIO = 2
 MAX_NEIGHBOUR_COUNT = 10
 MAX_AGE_DIFFERENCE_YEARS = 5
 AGELESS_YEAR = 0
@@ -25,6 +31,8 @@ class Neighbour(NamedTuple):
     summary: PeriodSummary
     year: int
     position: tuple[float, float, float]
+    # None unless the area basis is land.
+    plot_area_sqft: float | None
 
 
 def compute_district_medians(summaries: Sequence[PeriodSummary]) -> dict[str, Median]:
@@ -48,6 +56,22 @@ def get_comparison_year(project: Project) -> int | None:
     return AGELESS_YEAR if project.area_basis == "land" else project.completion_year
 
 
+def compute_plot_area(summary: PeriodSummary) -> float | None:
+    """Return the median land area sold. Unlike `summary.area_sqft`, one sale is enough."""
+    if summary.project.area_basis != "land":
+        return None
+    return statistics.median(
+        area_sqft for area_sqft, prices in summary.prices_by_area.items() for _ in prices
+    )
+
+
+def has_similar_plots(subject: Neighbour, other: Neighbour) -> bool:
+    if subject.plot_area_sqft is None or other.plot_area_sqft is None:
+        return True
+    smaller_area, larger_area = sorted((subject.plot_area_sqft, other.plot_area_sqft))
+    return larger_area <= smaller_area * MAX_PLOT_AREA_RATIO
+
+
 def group_neighbours(summaries: Sequence[PeriodSummary]) -> list[list[Neighbour]]:
     """Group the projects that have resales, a position and an age by type, basis and tenure."""
     groups: dict[Hashable, list[Neighbour]] = defaultdict(list)
@@ -59,25 +83,24 @@ def group_neighbours(summaries: Sequence[PeriodSummary]) -> list[list[Neighbour]
         if summary.resale_psfs and project.tenure_class:
             key = (get_type_group(project.type), project.area_basis, project.tenure_class)
             position = compute_unit_vector(project.lat, project.lng)
-            groups[key].append(Neighbour(summary, year, position))
+            groups[key].append(Neighbour(summary, year, position, compute_plot_area(summary)))
     return list(groups.values())
 
 
 def compute_neighbour_median(subject: Neighbour, others: Sequence[Neighbour]) -> Median:
-    """Return the median resale psf of `others` within the first radius that has one."""
+    """Return the median resale psf of `others` within the first radius that has enough."""
     for radius_km in NEIGHBOUR_RADII_KM:
         max_chord = convert_radius_to_chord(radius_km)
-        median = compute_median(
-            [
-                psf
-                for other in others
-                if math.dist(subject.position, other.position) <= max_chord
-                for psf in other.summary.resale_psfs
-            ]
-        )
-        if median.value is not None:
-            break
-    return median
+        neighbours = [
+            other
+            for other in others
+            if math.dist(subject.position, other.position) <= max_chord
+            and has_similar_plots(subject, other)
+        ]
+        psfs = [psf for neighbour in neighbours for psf in neighbour.summary.resale_psfs]
+        if len(neighbours) >= MIN_NEIGHBOUR_COUNT and len(psfs) >= MIN_NEARBY_SALE_COUNT:
+            return compute_median(psfs)
+    return Median(None, len(psfs))
 
 
 def compute_nearby_medians(summaries: Sequence[PeriodSummary]) -> dict[str, Median]:
