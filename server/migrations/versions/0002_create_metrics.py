@@ -124,6 +124,15 @@ def upgrade() -> None:
         sa.Column("z", sa.Double(), nullable=True),
         sa.PrimaryKeyConstraint("project_id", name=op.f("pk_project_search_entries")),
     )
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    for table_name in ("places", "project_search_entries"):
+        op.create_index(
+            op.f(f"ix_{table_name}_terms"),
+            table_name,
+            ["terms"],
+            postgresql_using="gin",
+            postgresql_ops={"terms": "gin_trgm_ops"},
+        )
 
 
 def downgrade() -> None:

@@ -7,6 +7,7 @@ text from that word to the end with the spaces removed. "D'Leedon Park" has the 
 
 import re
 import unicodedata
+from itertools import pairwise
 from typing import Annotated, NamedTuple
 
 from fastapi import Query
@@ -23,6 +24,8 @@ MIN_TYPO_LENGTH = 5
 MAX_TYPO_LENGTH = 60
 # A shorter text occurs inside many unrelated words.
 MIN_INFIX_LENGTH = 4
+# More parts give more selective fragment patterns, but each costs an index scan.
+KEY_PART_COUNT = 4
 # Users add these words to names that lack them.
 OPTIONAL_WORDS = frozenset({"the", "at", "and", "condo", "condominium"})
 # Only the abbreviations that are not prefixes, since a prefix such as "ave" matches already.
@@ -91,8 +94,10 @@ def build_text_match(model: type[Searchable]) -> TextMatch:
     has_word_starts = model.terms.like(all_(bindparam("word_patterns", type_=ARRAY(Text))))
     has_infix = model.terms.like(bindparam("infix_pattern"))
     has_typo = model.terms.like(any_(bindparam("typo_patterns", type_=ARRAY(Text))))
-    # Both leave a half of the key intact; testing that first skips most rows cheaply.
-    has_half = model.terms.like(any_(bindparam("half_patterns", type_=ARRAY(Text))))
+    # Both leave most of the key intact; testing that first skips most rows cheaply.
+    has_fragment = model.terms.like(any_(bindparam("fragment_patterns", type_=ARRAY(Text))))
+    # Implied by the rest of the condition, in the form that the trigram index serves.
+    is_candidate = model.terms.like(any_(bindparam("index_patterns", type_=ARRAY(Text))))
     tier = case(
         (model.name_key == bindparam("name_key"), 0),
         (model.name_key.startswith(bindparam("name_key")), 1),
@@ -100,16 +105,21 @@ def build_text_match(model: type[Searchable]) -> TextMatch:
         (has_infix, 3),
         else_=TYPO_TIER,
     )
-    return TextMatch(has_word_starts | (has_half & (has_infix | has_typo)), tier)
+    is_match = has_word_starts | (has_fragment & (has_infix | has_typo))
+    return TextMatch(is_candidate & is_match, tier)
 
 
-def list_half_patterns(key: str) -> list[str]:
+def list_fragment_patterns(key: str) -> list[str]:
+    """Return LIKE patterns of which one matches any term that holds `key` or a typo of it.
+
+    Each pattern omits one part of `key`, and the next character, which a transposition changes.
+    """
     if len(key) < MIN_INFIX_LENGTH:
         return []
     if len(key) < MIN_TYPO_LENGTH:
         return [f"%{key}%"]
-    middle = len(key) // 2
-    return [f"% {key[:middle]}%", f"%{key[middle + 1 :]}%"]
+    bounds = [len(key) * index // KEY_PART_COUNT for index in range(KEY_PART_COUNT + 1)]
+    return [f"% {key[:start]}%{key[end + 1 :]}%" for start, end in pairwise(bounds)]
 
 
 def build_text_parameters(text: str) -> dict[str, object] | None:
@@ -121,10 +131,13 @@ def build_text_parameters(text: str) -> dict[str, object] | None:
     required_words = [word for word in words if word not in OPTIONAL_WORDS] or words
     key = "".join(required_words)
     allows_typo = MIN_TYPO_LENGTH <= len(key) <= MAX_TYPO_LENGTH
+    word_patterns = [f"% {word}%" for word in required_words]
+    fragment_patterns = list_fragment_patterns(key)
     return {
         "name_key": "".join(words),
-        "word_patterns": [f"% {word}%" for word in required_words],
+        "word_patterns": word_patterns,
         "infix_pattern": f"%{key}%",
-        "half_patterns": list_half_patterns(key),
+        "fragment_patterns": fragment_patterns,
         "typo_patterns": list_typo_patterns(key) if allows_typo else [],
+        "index_patterns": [max(word_patterns, key=len), *fragment_patterns],
     }

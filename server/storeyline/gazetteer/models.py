@@ -1,6 +1,6 @@
 """The searchable tables, rebuilt by each import."""
 
-from sqlalchemy import Text
+from sqlalchemy import Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from storeyline.database import Base
@@ -9,10 +9,15 @@ from storeyline.gazetteer.matching import Searchable
 from storeyline.gazetteer.schemas import PlaceKind
 
 
+def build_terms_index() -> Index:
+    return Index(None, "terms", postgresql_using="gin", postgresql_ops={"terms": "gin_trgm_ops"})
+
+
 class Place(Searchable, Located, Base):
     """A place of the bundled gazetteer, or a project that has a position."""
 
     __tablename__ = "places"
+    __table_args__ = (build_terms_index(),)
 
     # Ascends with the kind's order in PlaceKind, then with the name's length.
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
@@ -26,6 +31,7 @@ class Place(Searchable, Located, Base):
 
 class ProjectSearchEntry(Searchable, Located, Base):
     __tablename__ = "project_search_entries"
+    __table_args__ = (build_terms_index(),)
 
     project_id: Mapped[str] = mapped_column(Text, primary_key=True)
     # The index in an ordering by 12-month volume, then name, then id.

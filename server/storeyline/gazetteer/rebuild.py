@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import get_args
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from storeyline.gazetteer.distance import build_position
@@ -74,3 +74,6 @@ def rebuild_search_tables(session: Session, *, projects: Sequence[Project]) -> N
         for index, place in enumerate(list_places(projects))
     )
     replace_rows(session, Place, place_rows)
+    # Until the next vacuum, every search would otherwise read the new entries one by one.
+    for index_name in ("ix_project_search_entries_terms", "ix_places_terms"):
+        session.execute(select(func.gin_clean_pending_list(index_name)))
