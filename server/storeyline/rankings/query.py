@@ -127,6 +127,14 @@ def build_filter_parameters(criteria: RankingCriteria, preset: Preset | None) ->
     }
 
 
+def are_traded_projects_first(rank: Rank, order: Order) -> bool:
+    """Whether the projects with MIN_RECORD_COUNT sales rank above all the others.
+
+    A measure of fewer sales is null, and nulls sort last, by descending volume.
+    """
+    return order == "desc" if rank == "volume" else rank not in ("rent", "distance")
+
+
 def list_sort_columns(
     rows: FromClause, labels: Sequence[Label[Any]], order: Order
 ) -> list[ColumnElement[Any]]:

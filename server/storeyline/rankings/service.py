@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 
 import orjson
+from sqlalchemy import Row
 
 from storeyline.dataset.reads import JsonObject, Market
 from storeyline.gazetteer.distance import (
@@ -12,6 +13,7 @@ from storeyline.gazetteer.distance import (
     convert_radius_to_chord,
 )
 from storeyline.metrics.periods import Period, format_period_bounds
+from storeyline.metrics.statistics import MIN_RECORD_COUNT
 from storeyline.rankings.parameters import (
     Preset,
     Rank,
@@ -19,7 +21,12 @@ from storeyline.rankings.parameters import (
     ScanParameters,
     ShortlistParameters,
 )
-from storeyline.rankings.query import build_filter_parameters, build_ranking_query
+from storeyline.rankings.query import (
+    MAX_ROW_COUNT,
+    are_traded_projects_first,
+    build_filter_parameters,
+    build_ranking_query,
+)
 from storeyline.rankings.sale_filter import build_sale_parameters
 
 PRESET_RANKS: dict[Preset | None, Rank] = {
@@ -75,11 +82,23 @@ def rank_projects(
         **(circle or {}),
         "period": period,
     }
-    rows = market.session.connection().execute(query, parameters).all()
+    connection = market.session.connection()
+    matches_every_project = (
+        parameters["is_unfiltered"] and parameters["min_volume"] == 0 and circle is None
+    )
+    rows: Sequence[Row[*tuple[Any, ...]]] = []
+    if matches_every_project and are_traded_projects_first(rank, order):
+        # Most projects have too few sales to rank, and an index skips them.
+        rows = connection.execute(query, parameters | {"min_volume": MIN_RECORD_COUNT}).all()
+    if market.dataset and len(rows) == MAX_ROW_COUNT:
+        total_count = market.dataset.project_count
+    else:
+        rows = connection.execute(query, parameters).all()
+        total_count = rows[0].total_count if rows else 0
     start_month, end_month = format_period_bounds(market.as_of_month, period)
     return {
         "items": [build_item(row, preset=preset) for row in rows],
-        "totalCount": rows[0].total_count if rows else 0,
+        "totalCount": total_count,
         "periodMonths": period,
         "startMonth": start_month,
         "endMonth": end_month,

@@ -200,3 +200,24 @@ def test_invalid_parameter_is_named(client, params, name):
 
     assert response.status_code == 422
     assert name in response.json()["detail"]
+
+
+@pytest.fixture
+def full_page_of_traded_projects(session):
+    for _ in range(100):
+        create_sales(session, create_project(session))
+
+
+@pytest.mark.usefixtures("full_page_of_traded_projects")
+def test_unfiltered_total_includes_projects_without_sales(session, read_ranking):
+    create_project(session)
+
+    assert read_ranking("/shortlist", rank="price")["totalCount"] == 101
+
+
+@pytest.mark.usefixtures("full_page_of_traded_projects")
+@pytest.mark.parametrize("params", [{"rank": "rent"}, {"rank": "volume", "order": "asc"}])
+def test_project_without_sales_can_rank_above_a_full_page(session, list_names, params):
+    create_rentals(session, create_project(session, name="Rented Only"))
+
+    assert list_names("/shortlist", **params)[0] == "Rented Only"
