@@ -18,7 +18,7 @@ test('a malformed email address shows its error', async ({ page }) => {
   await page.getByLabel('Email address').fill('buyer@example');
   await page.getByRole('button', { name: 'Send code' }).click();
 
-  await expect(page.getByRole('alert')).toContainText('like name@example.com');
+  await expect(page.getByRole('alert')).toContainText('with its @ and domain');
 });
 
 test('the emailed code signs in after the error for a wrong one', async ({

@@ -6,8 +6,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import { EmptyState } from './components/EmptyState';
 import { RootErrorBoundary } from './components/RootErrorBoundary';
+import { StatusMessage } from './components/StatusMessage';
 import { ToastHost } from './components/ToastHost';
 import { palette } from './constants/tokens';
 import { ServicesContext } from './hooks/useServices';
@@ -26,7 +26,7 @@ export const App = ({ adapters }) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={hasFailed ? 'dark-content' : 'light-content'} />
         {hasFailed && (
-          <EmptyState
+          <StatusMessage
             icon="database-alert-outline"
             tone="loss"
             title="Storeyline could not start"

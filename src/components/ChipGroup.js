@@ -4,7 +4,7 @@ import { palette, radii, spacing } from '../constants/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export const Chip = ({ label, isSelected, role = 'radio', onPress }) => (
+const Chip = ({ label, isSelected, role = 'radio', onPress }) => (
   <Touchable
     role={role}
     label={label}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/tokens';
 import { ActionButton } from './ActionButton';
 
-/** A centred row of `examples` (`{label, onPress}`) to start from, for an EmptyState. */
+/** A centred row of `examples` (`{label, onPress}`) to start from, for an StatusMessage. */
 export const ExampleButtons = ({ examples, testID }) =>
   examples.length > 0 && (
     <View style={styles.row}>

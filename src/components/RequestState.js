@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/tokens';
 import { formatDay } from '../domain/dates';
-import { EmptyState } from './EmptyState';
 import { NoticeBanner } from './NoticeBanner';
 import { SkeletonRows } from './Skeleton';
+import { StatusMessage } from './StatusMessage';
 
 /** The oldest `savedAt` among `queries`, or null when none of them shows a cached fallback. */
 export const getSavedAt = queries =>
@@ -83,7 +83,7 @@ export const RequestState = ({
     onPress: () => onRetry(),
   };
   return (
-    <EmptyState
+    <StatusMessage
       {...failure}
       action={query.status !== 'notFound' && retryAction}
     />

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-import { EmptyState } from './EmptyState';
+import { StatusMessage } from './StatusMessage';
 
 /** Replaces a tree that failed to render with a way back; remounting it starts at Search. */
 export class RootErrorBoundary extends Component {
@@ -15,7 +15,7 @@ export class RootErrorBoundary extends Component {
       return this.props.children;
     }
     return (
-      <EmptyState
+      <StatusMessage
         icon="alert-circle-outline"
         tone="loss"
         title="This screen could not be shown"

@@ -149,6 +149,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     gap: spacing.xs,
+    // The padding makes a 44-point target without moving the text.
+    paddingVertical: spacing.sm,
     marginVertical: -spacing.sm,
   },
 });

@@ -26,7 +26,7 @@ const formatDecimal = (
   return `${isZero ? '' : sign}${prefix}${digits}${suffix}`;
 };
 
-export const formatNumber = (value, decimalCount = 0) =>
+export const formatFigure = (value, decimalCount = 0) =>
   formatDecimal(value, { decimalCount });
 
 export const formatSgd = (value, decimalCount = 0) =>
@@ -66,7 +66,7 @@ export const formatRentRate = (ratePsf, unit) =>
   formatSgd(convertRate(ratePsf ?? NaN, unit), 2);
 
 export const formatAreaValue = (areaSqft, unit) =>
-  formatNumber(convertArea(areaSqft ?? NaN, unit));
+  formatFigure(convertArea(areaSqft ?? NaN, unit));
 
 export const formatArea = (areaSqft, unit) =>
   `${formatAreaValue(areaSqft, unit)} ${getAreaUnitLabel(unit)}`;
@@ -86,17 +86,17 @@ export const formatAreaBand = ({ areaFromSqft, areaToSqft }, unit) => {
 
 /** "1 sale" or "1,168 sales". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  `${formatFigure(count)} ${count === 1 ? singular : plural}`;
 
 export const formatDistance = distanceKm => {
   const metres = Math.round(distanceKm * 100) * 10;
-  return metres < 1000 ? `${metres} m` : `${formatNumber(distanceKm, 1)} km`;
+  return metres < 1000 ? `${metres} m` : `${formatFigure(distanceKm, 1)} km`;
 };
 
 export const formatByteSize = byteCount =>
   byteCount < 1024 * 1024
-    ? `${formatNumber(Math.ceil(byteCount / 1024))} KB`
-    : `${formatNumber(byteCount / (1024 * 1024), 1)} MB`;
+    ? `${formatFigure(Math.ceil(byteCount / 1024))} KB`
+    : `${formatFigure(byteCount / (1024 * 1024), 1)} MB`;
 
 /** "08", or "B1" for floor -1. */
 export const formatFloor = floor =>

@@ -3,7 +3,7 @@ import { addMonths, format, parseISO } from 'date-fns';
 import { formatPeriod } from './dates';
 import {
   formatCount,
-  formatNumber,
+  formatFigure,
   formatPercent,
   formatPriceRate,
   formatRentRate,
@@ -87,7 +87,7 @@ export const MEASURES = {
     field: 'volume',
     label: 'Volume',
     shortLabel: 'Sales',
-    formatValue: value => formatNumber(value),
+    formatValue: value => formatFigure(value),
     explanation: 'The number of sales recorded in the period.',
   },
   yield: {

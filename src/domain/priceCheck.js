@@ -7,9 +7,9 @@ import {
   formatArea,
   formatAreaBand,
   formatDifference,
+  formatFigure,
   formatFloor,
   formatFloorRange,
-  formatNumber,
   formatPercent,
   formatPriceRate,
   formatSgd,
@@ -32,7 +32,7 @@ const FLOOR_MESSAGE = 'Enter a floor from 1 to 100';
 export const buildPriceCheckSchema = unit => {
   const min = Math.ceil(convertArea(MIN_AREA_SQFT, unit));
   const max = Math.floor(convertArea(MAX_AREA_SQFT, unit));
-  const message = `Enter ${formatNumber(min)} to ${formatNumber(max)} ${getAreaUnitLabel(unit)}`;
+  const message = `Enter ${formatFigure(min)} to ${formatFigure(max)} ${getAreaUnitLabel(unit)}`;
   return object({
     area: buildNumberSchema({ min, max, message, hasDecimals: true }).required(
       'Choose or type a size',

@@ -1,6 +1,6 @@
 import { quantile } from 'd3-array';
 
-import { formatNumber } from './format';
+import { formatFigure } from './format';
 import { SALE_TYPE_LABELS } from './labels';
 import { convertArea } from './units';
 
@@ -11,11 +11,11 @@ const getDisplayedArea = (sale, unit) =>
 
 const describeSizeRange = (from, to) => {
   if (from === 0) {
-    return `Under ${formatNumber(to)}`;
+    return `Under ${formatFigure(to)}`;
   }
   return to === Infinity
-    ? `${formatNumber(from)}+`
-    : `${formatNumber(from)}–${formatNumber(to - 1)}`;
+    ? `${formatFigure(from)}+`
+    : `${formatFigure(from)}–${formatFigure(to - 1)}`;
 };
 
 /**

@@ -4,7 +4,7 @@ import { scaleLinear } from 'd3-scale';
 import { palette, seriesColors } from '../constants/tokens';
 import { buildLineChartGeometry } from './chartGeometry';
 import { getQuarterPosition } from './dates';
-import { formatNumber } from './format';
+import { formatFigure } from './format';
 
 const BASE_INDEX_VALUE = 100;
 const INDEX_HEIGHT_SHARE = 0.66;
@@ -27,7 +27,7 @@ export const OFFICIAL_SERIES = {
 };
 
 const formatIndexTick = value =>
-  formatNumber(value, Number.isInteger(value) ? 0 : 1);
+  formatFigure(value, Number.isInteger(value) ? 0 : 1);
 
 /** Lays out the index lines above the volume bars, on one time axis. `points` is not empty. */
 export const buildTrendGeometry = ({ points, width, height }) => {
@@ -49,7 +49,7 @@ export const buildTrendGeometry = ({ points, width, height }) => {
       positions[0] - QUARTER_WIDTH / 4,
       positions[positions.length - 1] + QUARTER_WIDTH / 4,
     ],
-    minLabelLength: formatNumber(maxVolume).length,
+    minLabelLength: formatFigure(maxVolume).length,
     formatY: formatIndexTick,
     width,
     height: indexHeight,
@@ -75,7 +75,7 @@ export const buildTrendGeometry = ({ points, width, height }) => {
         .ticks(2)
         .filter(Number.isInteger)
         .map(value => ({
-          label: formatNumber(value),
+          label: formatFigure(value),
           top: volumeScale(value),
         })),
     },

@@ -1,4 +1,4 @@
-export const SQFT_PER_SQM = 10.7639;
+const SQFT_PER_SQM = 10.7639;
 
 const getFactor = unit => (unit === 'psm' ? SQFT_PER_SQM : 1);
 

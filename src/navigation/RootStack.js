@@ -8,7 +8,7 @@ import { PreparedByScreen } from '../screens/PreparedBy/PreparedByScreen';
 import { PriceCheckScreen } from '../screens/PriceCheck/PriceCheckScreen';
 import { ProjectScreen } from '../screens/Project/ProjectScreen';
 import { QuarterSalesScreen } from '../screens/QuarterSales/QuarterSalesScreen';
-import { ReportsScreen } from '../screens/Reports/ReportsScreen';
+import { ReportLibraryScreen } from '../screens/Reports/ReportLibraryScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { TowerScreen } from '../screens/Tower/TowerScreen';
 import { MainTabs } from './MainTabs';
@@ -26,7 +26,7 @@ export const RootStack = () => (
     <Stack.Screen name="PriceCheck" component={PriceCheckScreen} />
     <Stack.Screen name="Project" component={ProjectScreen} />
     <Stack.Screen name="QuarterSales" component={QuarterSalesScreen} />
-    <Stack.Screen name="Reports" component={ReportsScreen} />
+    <Stack.Screen name="Reports" component={ReportLibraryScreen} />
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="Tower" component={TowerScreen} />
   </Stack.Navigator>

@@ -27,7 +27,7 @@ import {
   renderSectionRow,
   splitIntoGroups,
 } from './parts/layout';
-import { renderLineChart } from './parts/lineChart';
+import { renderLineChartSvg } from './parts/lineChart';
 import {
   buildFigureColumns,
   listFigureDefinitions,
@@ -86,7 +86,7 @@ const renderPriceCharts = (rows, unit) => {
         subtitle: 'By quarter',
       },
       [
-        renderLineChart({
+        renderLineChartSvg({
           series,
           height: PRICE_CHART_HEIGHT,
           formatY: value => formatSgd(value),
@@ -97,7 +97,7 @@ const renderPriceCharts = (rows, unit) => {
   );
 };
 
-const renderBarChart = ({ title, bars }) =>
+const renderMeasureBars = ({ title, bars }) =>
   renderSection(
     { title },
     bars.map(
@@ -113,7 +113,7 @@ const renderBarChart = ({ title, bars }) =>
 
 const renderBarCharts = (keys, rows, unit) =>
   splitIntoGroups(
-    keys.map(key => renderBarChart(buildMeasureChart(key, rows, unit))),
+    keys.map(key => renderMeasureBars(buildMeasureChart(key, rows, unit))),
     2,
   ).map(renderSectionRow);
 

@@ -61,7 +61,7 @@ export const signInFormSchema = object({
     .lowercase()
     .required('Enter your email address')
     .matches(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, {
-      message: 'Enter an email address, like name@example.com',
+      message: 'Enter a full email address, with its @ and domain',
       excludeEmptyString: true,
     }),
 });

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 
-import { formatNumber } from '../format';
+import { formatFigure } from '../format';
 import {
   buildMoneySchema,
   buildNumberSchema,
@@ -24,7 +24,7 @@ const buildCountSchema = (subject, max) =>
   buildNumberSchema({
     min: 1,
     max,
-    message: `Enter ${subject} as a whole number from 1 to ${formatNumber(max)}`,
+    message: `Enter ${subject} as a whole number from 1 to ${formatFigure(max)}`,
   });
 
 const buildRangeShape = (minName, maxName, boundSchema) => ({

@@ -3,8 +3,8 @@ import {
   formatArea,
   formatCompactSgd,
   formatCount,
+  formatFigure,
   formatFloorRange,
-  formatNumber,
   formatPriceRate,
   formatSgd,
 } from '../format';
@@ -21,7 +21,7 @@ export const APPROXIMATE_POSITION_LABEL = 'Approximate position';
 export const describeRowCount = ({ items, totalCount }) => {
   const total = formatCount(totalCount, 'project');
   return totalCount > items.length
-    ? `Top ${formatNumber(items.length)} of ${total}`
+    ? `Top ${formatFigure(items.length)} of ${total}`
     : total;
 };
 

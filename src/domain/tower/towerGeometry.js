@@ -1,6 +1,6 @@
 import { min, range } from 'd3-array';
 
-export const CELL_GAP = 4;
+const CELL_GAP = 4;
 
 const MIN_CELL_PITCH = 48;
 const MIN_ROW_PITCH = 16;

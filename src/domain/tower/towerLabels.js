@@ -3,14 +3,14 @@ import {
   formatAreaValue,
   formatCompactSgd,
   formatCount,
+  formatFigure,
   formatFloor,
   formatFloorRange,
-  formatNumber,
 } from '../format';
 import { convertRate, getAreaUnitLabel } from '../units';
 
 const VALUE_FORMATTERS = {
-  rate: (sale, unit) => formatNumber(convertRate(sale.psf, unit)),
+  rate: (sale, unit) => formatFigure(convertRate(sale.psf, unit)),
   price: sale => formatCompactSgd(sale.price),
   date: sale => formatMonth(sale.date),
 };

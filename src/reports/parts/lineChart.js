@@ -39,7 +39,11 @@ const renderLine = ({ path, areaPath, color, points }) => html`
 `;
 
 /** Draws the chart that `buildLineChartGeometry` lays out for `options`. */
-export const renderLineChart = ({ width = PAGE_WIDTH, height, ...options }) => {
+export const renderLineChartSvg = ({
+  width = PAGE_WIDTH,
+  height,
+  ...options
+}) => {
   const geometry = buildLineChartGeometry({ width, height, ...options });
   return html`
     <svg viewBox="0 0 ${width} ${height}">

@@ -58,7 +58,7 @@ export const renderProjectDetail = row => {
 
 const isMarked = (key, row) => key === 'capitalGain' && hasUnitMixFlag(row);
 
-export const renderFigure = (key, row, unit) => {
+const renderFigure = (key, row, unit) => {
   const figure = FIGURES[key];
   return html`
     ${isMarked(key, row) && html`<span class="notice">${UNIT_MIX_MARK}</span>`}

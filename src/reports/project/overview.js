@@ -2,7 +2,7 @@ import { formatPeriod } from '../../domain/dates';
 import {
   formatAreaBand,
   formatCount,
-  formatNumber,
+  formatFigure,
   formatPriceRate,
   formatSgd,
 } from '../../domain/format';
@@ -32,7 +32,7 @@ import { getAreaUnitLabel } from '../../domain/units';
 import { html } from '../html';
 import { renderHeadline, renderLegend, renderTiles } from '../parts/figures';
 import { renderSection } from '../parts/layout';
-import { renderLineChart } from '../parts/lineChart';
+import { renderLineChartSvg } from '../parts/lineChart';
 import { renderNameCell, renderTableSection } from '../parts/table';
 
 const PRICE_CHART_HEIGHT = 210;
@@ -86,7 +86,7 @@ export const renderPriceChart = (sales, unit) => {
         subtitle: `${formatCount(dots.length, 'single-unit sale')} on record`,
       },
       [
-        renderLineChart({
+        renderLineChartSvg({
           series,
           dots,
           height: PRICE_CHART_HEIGHT,
@@ -113,7 +113,7 @@ export const renderSizeBands = ({ project, metrics }, sizeBands, unit) =>
         title: 'Sales',
         align: 'right',
         widthPct: 10,
-        renderCell: band => formatNumber(band.saleCount),
+        renderCell: band => formatFigure(band.saleCount),
       },
       {
         title: 'Lowest to highest',

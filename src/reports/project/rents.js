@@ -1,13 +1,13 @@
 import { max } from 'd3-array';
 
 import { formatPeriod } from '../../domain/dates';
-import { formatNumber, formatSgd } from '../../domain/format';
+import { formatFigure, formatSgd } from '../../domain/format';
 import { describeBedrooms } from '../../domain/labels';
 import { buildRentSeries } from '../../domain/projectCharts';
 import { getAreaUnitLabel } from '../../domain/units';
 import { renderBar } from '../parts/figures';
 import { PAGE_WIDTH, renderSection, renderSectionRow } from '../parts/layout';
-import { renderLineChart } from '../parts/lineChart';
+import { renderLineChartSvg } from '../parts/lineChart';
 import { renderTableSection } from '../parts/table';
 
 const CHART_HEIGHT = 170;
@@ -24,7 +24,7 @@ const renderBedroomRents = (bedroomRents, metrics) => {
         title: 'Leases',
         align: 'right',
         widthPct: 16,
-        renderCell: entry => formatNumber(entry.rentalCount),
+        renderCell: entry => formatFigure(entry.rentalCount),
       },
       {
         renderCell: entry =>
@@ -53,7 +53,7 @@ export const renderRents = ({ quarterlyRent, bedroomRents, metrics }, unit) => {
         title: `Monthly rent per ${getAreaUnitLabel(unit)}`,
         subtitle: 'Quarterly median',
       },
-      renderLineChart({
+      renderLineChartSvg({
         series,
         width: hasBedroomRents ? PAGE_WIDTH / 2 : PAGE_WIDTH,
         height: CHART_HEIGHT,

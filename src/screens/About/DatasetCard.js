@@ -5,7 +5,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { formatMonth } from '../../domain/dates';
-import { formatNumber } from '../../domain/format';
+import { formatFigure } from '../../domain/format';
 import { SAMPLE_NOTICE } from '../../domain/sourceNotice';
 import { useDataset } from '../../hooks/useDataset';
 
@@ -20,15 +20,15 @@ const DatasetSummary = ({ dataset }) => {
         <MetricTile label="Data to" value={formatMonth(dataset.asOfMonth)} />
         <MetricTile
           label="Projects"
-          value={formatNumber(dataset.projectCount)}
+          value={formatFigure(dataset.projectCount)}
         />
       </MetricTileGrid>
       <MetricTileGrid>
         <MetricTile
           label="Sales"
-          value={formatNumber(dataset.transactionCount)}
+          value={formatFigure(dataset.transactionCount)}
         />
-        <MetricTile label="Leases" value={formatNumber(dataset.rentalCount)} />
+        <MetricTile label="Leases" value={formatFigure(dataset.rentalCount)} />
       </MetricTileGrid>
       {dataset.sources.length > 0 && (
         <AppText variant="caption">

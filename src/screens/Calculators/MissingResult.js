@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ExampleButtons } from '../../components/ExampleButtons';
+import { StatusMessage } from '../../components/StatusMessage';
 import { formatSgd } from '../../domain/format';
 
 /**
@@ -17,7 +17,7 @@ export const MissingResult = ({ calculator, form, isExpanded, onExpand }) => {
   const { value, onChange } = form.getFieldProps(field.name);
   return (
     <Card style={styles.card}>
-      <EmptyState
+      <StatusMessage
         icon={calculator.icon}
         title={form.errors[field.name]}
         message={calculator.purpose}
@@ -31,7 +31,7 @@ export const MissingResult = ({ calculator, form, isExpanded, onExpand }) => {
             }))}
           />
         )}
-      </EmptyState>
+      </StatusMessage>
     </Card>
   );
 };

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
-import { EmptyState } from '../../components/EmptyState';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import {
   buildMeasureChart,
@@ -74,7 +74,7 @@ const ChartSkeleton = () => (
 
 const NoCharts = () => (
   <Card style={styles.placeholder}>
-    <EmptyState
+    <StatusMessage
       icon="chart-line"
       title="No charts yet"
       message="They appear once a project has its figures."

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
-import { EmptyState } from '../../components/EmptyState';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import {
   buildPriceSeries,
@@ -62,7 +62,7 @@ export const PriceHistoryCard = ({ rows, style }) => {
         />
       ) : (
         <View style={styles.chart}>
-          <EmptyState
+          <StatusMessage
             icon="chart-line"
             title={isCrowded ? 'No lines shown' : 'No price history'}
             message={

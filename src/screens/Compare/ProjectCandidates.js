@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { RequestState } from '../../components/RequestState';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import { useProjectSearch } from '../../hooks/useProjectSearch';
 import { useRecentProjects } from '../../hooks/useRecentProjects';
@@ -29,7 +29,7 @@ const Suggestions = ({ firstProjectId, renderProject }) => {
 
   if (recentProjects.length + similarProjects.length === 0) {
     return (
-      <EmptyState
+      <StatusMessage
         icon="home-search-outline"
         title="Find a project"
         message="Type two or more letters of its name or street, then tap it to add it."
@@ -71,7 +71,7 @@ export const ProjectCandidates = ({
     <RequestState query={search}>
       {({ items, isFromCache }) =>
         items.length === 0 ? (
-          <EmptyState
+          <StatusMessage
             icon="magnify-close"
             title="No matching projects"
             message="Try part of the name, or a street."

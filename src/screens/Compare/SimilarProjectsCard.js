@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Icon } from '../../components/Icon';
 import { ProjectRow } from '../../components/ProjectRow';
 import { SkeletonRows } from '../../components/Skeleton';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import { getProjectIcon } from '../../domain/labels';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -20,7 +20,7 @@ export const SimilarProjectsCard = ({ portfolio }) => {
   if (projects.length === 0 && !isLoading) {
     return (
       <Card style={styles.card}>
-        <EmptyState
+        <StatusMessage
           icon="scale-balance"
           title="Add a second project"
           message="Bars then compare their price, rent, sales, yield and capital gain."

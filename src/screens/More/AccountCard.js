@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SyncStatusPill } from '../../components/SyncStatusPill';
 import { palette, radii, shadows, spacing } from '../../constants/tokens';
-import { formatNumber } from '../../domain/format';
+import { formatFigure } from '../../domain/format';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { usePortfolios } from '../../hooks/usePortfolios';
@@ -41,7 +41,7 @@ const Avatar = ({ user }) => (
 
 const CountTile = ({ singular, items }) => (
   <View accessible style={styles.countTile}>
-    <AppText variant="title">{formatNumber(items.length)}</AppText>
+    <AppText variant="title">{formatFigure(items.length)}</AppText>
     <AppText variant="caption" align="center">
       {items.length === 1 ? singular : `${singular}s`}
     </AppText>

@@ -3,10 +3,10 @@ import { ascending } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ExampleButtons } from '../../components/ExampleButtons';
 import { RequestState } from '../../components/RequestState';
 import { SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import { formatArea } from '../../domain/format';
 import {
@@ -35,7 +35,7 @@ export const NoEstimate = ({ estimate }) => {
   const isSizeOutOfRange = estimate.unavailableReason === 'sizeOutOfRange';
   return (
     <Card style={styles.fill}>
-      <EmptyState
+      <StatusMessage
         icon={isSizeOutOfRange ? 'ruler-square' : 'home-alert-outline'}
         tone="notice"
         {...describeUnavailableEstimate(estimate, unit)}
@@ -65,13 +65,13 @@ const MissingInput = ({ form, soldSizes }) => {
     }));
   return (
     <Card style={styles.fill}>
-      <EmptyState
+      <StatusMessage
         icon="cash-check"
         title={area ?? floor ?? askingPrice}
         message="See what the home is likely to sell for, and whether its asking price is fair."
       >
         {value === '' && <ExampleButtons examples={examples} />}
-      </EmptyState>
+      </StatusMessage>
     </Card>
   );
 };

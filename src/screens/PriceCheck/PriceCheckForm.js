@@ -6,12 +6,12 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { MoneyField } from '../../components/MoneyField';
 import { NumberField } from '../../components/NumberField';
 import { spacing } from '../../constants/tokens';
-import { formatNumber } from '../../domain/format';
+import { formatFigure } from '../../domain/format';
 import { getAreaUnitLabel } from '../../domain/units';
 import { useUnit } from '../../hooks/useUnit';
 
 const formatSizeOption = area =>
-  formatNumber(area, Number.isInteger(area) ? 0 : 1);
+  formatFigure(area, Number.isInteger(area) ? 0 : 1);
 
 export const PriceCheckForm = ({ project, form, sizeOptions }) => {
   const areaUnit = getAreaUnitLabel(useUnit());

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { MetricTile, MetricTileGrid } from '../../components/MetricTile';
+import { StatusMessage } from '../../components/StatusMessage';
 import { formatPeriod } from '../../domain/dates';
 import {
   formatCompactSgd,
@@ -97,7 +97,7 @@ export const ListingsTab = ({
         }
       : { label: 'See past sales', onPress: onShowSales };
     return (
-      <EmptyState
+      <StatusMessage
         icon="home-search-outline"
         {...(isLoaded ? NO_LISTINGS : NOT_LOADED)}
         action={action}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
+import { StatusMessage } from '../../components/StatusMessage';
 import { formatQuarter } from '../../domain/dates';
 import { formatAreaBand, formatSgd } from '../../domain/format';
 import { getAreaUnitLabel } from '../../domain/units';
@@ -58,7 +58,7 @@ export const RentalsTab = ({ rentals, resources, periodMonths }) => {
 
   if (rentals.length === 0) {
     return (
-      <EmptyState
+      <StatusMessage
         icon="key-outline"
         title="No rentals on record"
         message="A project has no leases until it is completed. Similar projects nearby, under Summary, show what the area rents for."

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
-import { EmptyState } from '../../components/EmptyState';
 import {
   buildSaleColumns,
   NEWEST_SALE_FIRST,
   SALE_SORT_VALUES,
 } from '../../components/saleColumns';
 import { SelectField } from '../../components/SelectField';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import {
   filterSales,
@@ -50,7 +50,7 @@ export const SalesTab = ({ sales }) => {
 
   if (sales.length === 0) {
     return (
-      <EmptyState
+      <StatusMessage
         icon="tag-off-outline"
         title="No sales on record"
         message="No home here has changed hands in the years that the records cover. See Rentals for what it rents for."
@@ -92,7 +92,7 @@ export const SalesTab = ({ sales }) => {
       {...sortProps}
       rowTestID="sale-row"
       emptyContent={
-        <EmptyState
+        <StatusMessage
           icon="filter-off-outline"
           title="No sales match"
           action={{

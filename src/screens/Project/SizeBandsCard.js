@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { StaticTable } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
+import { StatusMessage } from '../../components/StatusMessage';
 import { TwoLineCell } from '../../components/TableRows';
 import { PERIOD_MONTHS_OPTIONS } from '../../constants/limits';
 import { spacing } from '../../constants/tokens';
 import {
   formatAreaBand,
   formatCount,
-  formatNumber,
+  formatFigure,
   formatPriceRate,
   formatSgd,
 } from '../../domain/format';
@@ -63,7 +63,7 @@ const buildColumns = (unit, isPhone) => {
       title: 'Sales',
       align: 'right',
       flex: 0.5,
-      renderCell: band => formatNumber(band.saleCount),
+      renderCell: band => formatFigure(band.saleCount),
     },
     {
       key: 'range',
@@ -96,7 +96,7 @@ export const SizeBandsCard = ({
       {sizeBands.length > 0 ? (
         <StaticTable columns={buildColumns(unit, isPhone)} rows={sizeBands} />
       ) : (
-        <EmptyState
+        <StatusMessage
           icon="tag-off-outline"
           title="No sales in this period"
           message={

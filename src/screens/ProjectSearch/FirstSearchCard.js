@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ExampleButtons } from '../../components/ExampleButtons';
+import { StatusMessage } from '../../components/StatusMessage';
 import { useOpenProject } from '../../hooks/useOpenProject';
 
 const EXAMPLE_COUNT = 3;
@@ -13,7 +13,7 @@ export const FirstSearchCard = ({ hotSellers }) => {
   const projects = hotSellers.slice(0, EXAMPLE_COUNT);
   return (
     <Card isFlush style={styles.card}>
-      <EmptyState
+      <StatusMessage
         icon="home-search-outline"
         title="Search any project to begin"
         message={`Projects that you open appear here and stay available offline.${projects.length > 0 ? ' Or try a hot seller:' : ''}`}
@@ -25,7 +25,7 @@ export const FirstSearchCard = ({ hotSellers }) => {
           }))}
           testID="best-seller"
         />
-      </EmptyState>
+      </StatusMessage>
     </Card>
   );
 };

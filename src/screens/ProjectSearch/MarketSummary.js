@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Sparkline } from '../../components/charts/Sparkline';
-import { EmptyState } from '../../components/EmptyState';
 import { ChangePill } from '../../components/Pill';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { SectionHeading } from '../../components/SectionHeading';
+import { StatusMessage } from '../../components/StatusMessage';
 import { Touchable } from '../../components/Touchable';
 import { palette, spacing } from '../../constants/tokens';
 import { formatQuarter } from '../../domain/dates';
-import { formatNumber } from '../../domain/format';
+import { formatFigure } from '../../domain/format';
 import { SEGMENT_LABELS } from '../../domain/labels';
 import { useMarketQuery } from '../../hooks/useMarketQuery';
 
@@ -30,7 +30,7 @@ const SegmentRow = ({ trend }) => {
         <AppText variant="label">{SEGMENT_LABELS[trend.segment]}</AppText>
         <View style={styles.values}>
           <AppText variant="title">
-            {formatNumber(latestPoint?.indexValue, 1)}
+            {formatFigure(latestPoint?.indexValue, 1)}
           </AppText>
           <ChangePill percent={trend.yearChangePct} />
         </View>
@@ -48,7 +48,7 @@ const renderTrends = ({ items }) => {
   const trends = items.filter(trend => trend.latestQuarter !== null);
   if (trends.length === 0) {
     return (
-      <EmptyState
+      <StatusMessage
         icon="chart-line"
         title="No market figures yet"
         message="They appear once a full quarter of sales has been loaded."

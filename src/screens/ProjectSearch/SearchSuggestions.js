@@ -1,10 +1,10 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { ProjectRow } from '../../components/ProjectRow';
 import { RequestState } from '../../components/RequestState';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import {
   describeProject,
@@ -29,7 +29,7 @@ export const SearchSuggestions = ({ searchText }) => {
 
   const renderProjects = ({ items }) =>
     items.length === 0 ? (
-      <EmptyState
+      <StatusMessage
         icon="magnify-close"
         title="No matching projects"
         message="Try part of the name, a street, or the first two digits of the postal code."

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DataTable } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import {
   buildSaleColumns,
@@ -11,6 +10,7 @@ import {
   SALE_SORT_VALUES,
 } from '../../components/saleColumns';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { StatusMessage } from '../../components/StatusMessage';
 import { formatQuarter } from '../../domain/dates';
 import { formatCount } from '../../domain/format';
 import { describeProject, joinParts } from '../../domain/labels';
@@ -37,7 +37,7 @@ const SalesTable = ({ sales }) => {
       {...sortProps}
       rowTestID="sale-row"
       emptyContent={
-        <EmptyState
+        <StatusMessage
           icon="tag-off-outline"
           title="No sales this quarter"
           message="Open the project to see its other sales."

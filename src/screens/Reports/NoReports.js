@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ReportThumbnail } from '../../components/reports/ReportThumbnail';
+import { StatusMessage } from '../../components/StatusMessage';
 import { palette, spacing } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
 import { REPORT_KINDS } from '../../reports/reportKinds';
@@ -14,7 +14,7 @@ export const NoReports = () => {
   const { isPhone } = useLayout();
   return (
     <Card isFlush style={styles.card}>
-      <EmptyState
+      <StatusMessage
         icon="file-pdf-box"
         title="No reports yet"
         message="Look for the PDF button to create any of the reports below. They are kept here, ready to open or share."

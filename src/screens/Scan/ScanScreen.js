@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { RankingLayout } from '../../components/rankings/RankingLayout';
+import { StatusMessage } from '../../components/StatusMessage';
 import { PERIOD_MONTHS_OPTIONS } from '../../constants/limits';
 import { buildDefaultSort, SCAN_RANKS } from '../../domain/rankings/figures';
 import { describeRowCount } from '../../domain/rankings/rowText';
@@ -32,7 +32,7 @@ const NoProjects = ({
   const widerRadiusKm = RADIUS_KM_OPTIONS.find(option => option > radiusKm);
   if (Object.keys(criteria).length > 0) {
     return (
-      <EmptyState
+      <StatusMessage
         icon="filter-remove-outline"
         title="No projects match here"
         message="Try a wider radius, a longer period or fewer filters."
@@ -41,7 +41,7 @@ const NoProjects = ({
     );
   }
   return (
-    <EmptyState
+    <StatusMessage
       icon="map-marker-radius-outline"
       title="No private homes here"
       message={widerRadiusKm ? 'Try a wider radius.' : 'Try another place.'}

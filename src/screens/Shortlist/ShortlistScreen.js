@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { RankingLayout } from '../../components/rankings/RankingLayout';
+import { StatusMessage } from '../../components/StatusMessage';
 import { listShortlistRanks } from '../../domain/rankings/figures';
 import { getPreset } from '../../domain/rankings/presets';
 import { describeRowCount } from '../../domain/rankings/rowText';
@@ -20,7 +20,7 @@ import { ShortlistControls } from './ShortlistControls';
 const NoProjects = ({ criteria, onCriteriaChange }) => {
   const hasFilters = Object.keys(criteria).length > 0;
   return (
-    <EmptyState
+    <StatusMessage
       icon="filter-remove-outline"
       title="No projects match"
       message={hasFilters ? 'Try fewer or wider filters.' : 'Try another list.'}

@@ -45,7 +45,7 @@ export const SignInScreen = ({ navigation }) => {
       <TextField
         label="Email address"
         icon="email-outline"
-        placeholder="name@example.com"
+        placeholder="Your email address"
         value={form.values.email}
         error={form.submitCount > 0 && form.errors.email}
         onChangeText={form.handleChange('email')}

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Sparkline } from '../../components/charts/Sparkline';
-import { EmptyState } from '../../components/EmptyState';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Pill } from '../../components/Pill';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import {
   formatArea,
   formatCount,
   formatDifference,
+  formatFigure,
   formatFloorRange,
-  formatNumber,
   formatSgd,
   formatSignedPercent,
 } from '../../domain/format';
@@ -30,7 +30,7 @@ const GainBanner = ({ gain }) => {
   const rate =
     gain.yearlyGainPct === null
       ? `${formatSignedPercent(gain.gainPct)} in under a year`
-      : `${formatSignedPercent(gain.yearlyGainPct)} a year over ${formatNumber(gain.yearCount, 1)} years`;
+      : `${formatSignedPercent(gain.yearlyGainPct)} a year over ${formatFigure(gain.yearCount, 1)} years`;
   return (
     <NoticeBanner
       tone={isLoss ? 'loss' : 'gain'}
@@ -48,7 +48,7 @@ export const CellHistory = ({ cell, isUnit, medianPsf }) => {
   const { sale: latestSale, history } = cell;
   if (latestSale === null) {
     return (
-      <EmptyState
+      <StatusMessage
         icon="tag-off-outline"
         title="No sale on record"
         message="You can still estimate its price from the other sales."

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { StatusMessage } from '../../components/StatusMessage';
 import { joinParts } from '../../domain/labels';
 import { buildTowerGrid, listTowerViews } from '../../domain/tower/towerGrid';
 import { describeGrid } from '../../domain/tower/towerLabels';
@@ -85,7 +85,7 @@ export const TowerScreen = ({ navigation, route }) => {
         onValueKeyChange={setValueKey}
       />
     ) : (
-      <EmptyState
+      <StatusMessage
         {...(project.type === 'landed' ? LANDED : NO_FLOORS)}
         action={{
           label: 'Back to the project',

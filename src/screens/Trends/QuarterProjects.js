@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { DataTable } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ProjectRow } from '../../components/ProjectRow';
 import { RequestState } from '../../components/RequestState';
+import { StatusMessage } from '../../components/StatusMessage';
 import { palette, radii, spacing } from '../../constants/tokens';
 import { formatQuarter } from '../../domain/dates';
-import { formatCount, formatNumber } from '../../domain/format';
+import { formatCount, formatFigure } from '../../domain/format';
 import { joinParts, SEGMENT_LABELS } from '../../domain/labels';
 
 const NO_ROWS = [];
@@ -62,7 +62,7 @@ const QuarterHeader = ({
 };
 
 const renderNoSales = () => (
-  <EmptyState
+  <StatusMessage
     icon="tag-off-outline"
     title="No sales this quarter"
     message="Choose another quarter in the chart."
@@ -89,7 +89,7 @@ export const QuarterProjects = ({ leadingContent, ...headerProps }) => {
     >
       <ProjectRow
         project={project}
-        value={formatNumber(volume)}
+        value={formatFigure(volume)}
         hasDivider={index > 0 || !leadingContent}
         isDisabled={isOutdated}
         testID="quarter-project"

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { ChangePill } from '../../components/Pill';
 import { palette, spacing } from '../../constants/tokens';
 import { formatQuarter } from '../../domain/dates';
-import { formatNumber } from '../../domain/format';
+import { formatFigure } from '../../domain/format';
 import { INDEX_SERIES, OFFICIAL_SERIES } from '../../domain/trendGeometry';
 import { useLayout } from '../../hooks/useLayout';
 import { describePoint, TrendChart } from './TrendChart';
@@ -52,7 +52,7 @@ const IndexHeadline = ({ trend }) => {
       </AppText>
       <View style={styles.values}>
         <AppText variant="display" color={palette.action}>
-          {formatNumber(latestPoint.indexValue, 1)}
+          {formatFigure(latestPoint.indexValue, 1)}
         </AppText>
         <ChangePill percent={trend.yearChangePct} />
         <AppText variant="caption">over a year</AppText>

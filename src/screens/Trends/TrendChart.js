@@ -9,16 +9,16 @@ import { ChartTooltip } from '../../components/charts/ChartTooltip';
 import { ChartTouchArea } from '../../components/charts/ChartTouchArea';
 import { fontFamilies, palette } from '../../constants/tokens';
 import { formatQuarter } from '../../domain/dates';
-import { formatCount, formatNumber } from '../../domain/format';
+import { formatCount, formatFigure } from '../../domain/format';
 import { joinParts } from '../../domain/labels';
 import { buildTrendGeometry, INDEX_SERIES } from '../../domain/trendGeometry';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 
 export const describePoint = point => ({
   title: joinParts([
-    `Index ${formatNumber(point.indexValue, 1)}`,
+    `Index ${formatFigure(point.indexValue, 1)}`,
     point.officialIndexValue !== null &&
-      `URA ${formatNumber(point.officialIndexValue, 1)}`,
+      `URA ${formatFigure(point.officialIndexValue, 1)}`,
   ]),
   detail: `${formatQuarter(point.quarter)} · ${formatCount(point.volume, 'sale')}`,
 });

@@ -2,10 +2,10 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { RequestState, SavedBanner } from '../../components/RequestState';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SkeletonRows } from '../../components/Skeleton';
+import { StatusMessage } from '../../components/StatusMessage';
 import { spacing } from '../../constants/tokens';
 import { formatMonth } from '../../domain/dates';
 import { useDataset } from '../../hooks/useDataset';
@@ -53,7 +53,7 @@ export const TrendsScreen = () => {
   useRouteParam('segment', showSegment);
 
   const renderNoSales = () => (
-    <EmptyState
+    <StatusMessage
       icon="chart-line"
       title="No sales in this part of the market"
       message="Try another region, type or tenure."

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
 /** Says why there is nothing to show and what to do next. `action` is ActionButton's props. */
-export const EmptyState = ({
+export const StatusMessage = ({
   icon,
   tone,
   title,

@@ -17,7 +17,7 @@ const MAX_WIDTH = 920;
 const describeStorage = reports =>
   `${formatCount(reports.length, 'PDF')} · ${formatByteSize(sum(reports, report => report.sizeBytes))} on this device`;
 
-export const ReportsScreen = () => {
+export const ReportLibraryScreen = () => {
   const services = useServices();
   const reports = useReports();
   const { openReport, shareReport } = useReportFiles();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../testing/renderScreen';
 import { createTestDevice } from '../../testing/testDevice';
-import { ReportsScreen } from './ReportsScreen';
+import { ReportLibraryScreen } from './ReportLibraryScreen';
 
 const pressButton = name =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -10,7 +10,7 @@ const pressButton = name =>
 const routes = { '/dataset': { isSample: true } };
 
 const renderReports = async device => {
-  await renderScreen(device, ReportsScreen);
+  await renderScreen(device, ReportLibraryScreen);
   await screen.findByText('Sample data');
 };
 
