@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware import Middleware
-from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 
 from storeyline.accounts.authentication import AuthenticationMiddleware
@@ -18,6 +17,7 @@ from storeyline.filters.router import router as filters_router
 from storeyline.health import router as health_router
 from storeyline.imports.router import router as imports_router
 from storeyline.market import router as market_router
+from storeyline.middleware.compression import CompressionMiddleware
 from storeyline.middleware.error_responses import ErrorResponseMiddleware
 from storeyline.middleware.input_limits import InputLimitsMiddleware
 from storeyline.middleware.request_log import RequestLogMiddleware
@@ -50,7 +50,7 @@ def create_unconfigured_app() -> FastAPI:
             Middleware(RequestLogMiddleware),
             Middleware(ResponseHeadersMiddleware),
             Middleware(ErrorResponseMiddleware),
-            Middleware(GZipMiddleware, compresslevel=3),
+            Middleware(CompressionMiddleware),
             Middleware(InputLimitsMiddleware),
             Middleware(AuthenticationMiddleware),
         ],

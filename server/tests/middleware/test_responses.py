@@ -47,3 +47,11 @@ def test_response_carries_the_server_time(client, path):
 
 def test_user_data_is_not_cacheable(client, auth_headers):
     assert client.get("/portfolios", headers=auth_headers).headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("identity", None)])
+def test_large_body_is_compressed_when_the_client_accepts_gzip(app, client, accepted, expected):
+    response = client.get("/openapi.json", headers={"Accept-Encoding": accepted})
+
+    assert response.headers.get("Content-Encoding") == expected
+    assert response.json() == app.openapi()
