@@ -52,10 +52,10 @@ def test_one_typo_is_tolerated(session, search_names, text):
     assert search_names(text) == ["Stirling Residences"]
 
 
-def test_typo_is_tolerated_at_every_index(session, client):
-    create_project(session, name="Parktown")
+@pytest.mark.parametrize("key", ["kovana", "parktown", "thomsongrandeur"])
+def test_typo_is_tolerated_at_every_index(session, client, key):
+    create_project(session, name=key.title())
     publish_dataset(session)
-    key = "parktown"
     typos = [
         f"{key[:index]}{replacement}{key[index + 2 :]}"
         for index, (first, second) in enumerate(itertools.pairwise(key))
