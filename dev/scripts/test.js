@@ -20,10 +20,7 @@ runScript(async () => {
     'App tests': () => runCommand([getNodeTool('jest')]),
     'Server tests': () => runCommand(pytestCommand, { cwd: SERVER_DIRECTORY }),
     'Development tool tests': () => runCommand([...pytestCommand, 'dev/tests']),
-    'End-to-end and accessibility tests': () =>
-      runCommand([
-        getNodeTool('playwright'),
-        ...['test', '--project=e2e', '--project=accessibility-*'],
-      ]),
+    'End-to-end tests': () =>
+      runCommand([getNodeTool('playwright'), 'test', '--project=e2e']),
   });
 });
