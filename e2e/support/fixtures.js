@@ -6,7 +6,25 @@ import { test as baseTest, expect } from '@playwright/test';
 import { findChromium } from '../../dev/adapters/findChromium.mjs';
 import { launchDevice } from './device';
 
-const CHROMIUM_FLAGS = ['--disable-gpu', '--disable-quic'];
+// The WebUI features start a renderer per test for an address bar that is never shown.
+// Chromium reads only the last --disable-features, so the others repeat Playwright's own.
+const DISABLED_FEATURES = [
+  'InitialWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
+const CHROMIUM_FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+];
 
 async function getJson(request, path, params) {
   const response = await request.get(path, { params });
