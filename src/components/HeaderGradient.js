@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderBottomLeftRadius: radii.xl,
     borderBottomRightRadius: radii.xl,
-    backgroundColor: palette.headerStart,
+    backgroundColor: palette.headerEnd,
   },
   gradient: { position: 'absolute', top: 0, left: 0 },
 });

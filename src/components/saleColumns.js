@@ -65,7 +65,7 @@ const buildTabletColumns = unit => [
   {
     key: 'floor',
     title: 'Floor',
-    flex: 1.1,
+    flex: 1.3,
     renderCell: describeSaleUnit,
   },
   { key: 'kind', title: 'Sale', renderCell: renderSaleKind },

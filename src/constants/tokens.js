@@ -4,7 +4,7 @@ export const palette = {
   actionTint: '#E9F4FF',
   headerStart: '#1873CC',
   headerEnd: '#1E40AF',
-  headerControl: 'rgba(11, 32, 96, 0.28)',
+  headerControl: 'rgba(255, 255, 255, 0.14)',
   background: '#F4F7FB',
   surface: '#FFFFFF',
   tile: '#F6F9FE',

@@ -54,7 +54,10 @@ export const formatPriceRange = ({ minPrice, maxPrice }) =>
 
 /** "21 · #08-04" when the sale names its block and unit, else its floors. */
 export const describeSaleUnit = sale =>
-  joinParts([sale.stack && sale.block, formatSaleFloor(sale)]);
+  joinParts([
+    sale.stack && sale.block && `Blk ${sale.block}`,
+    formatSaleFloor(sale),
+  ]);
 
 export const formatListingMedianDifference = (listing, medianPsf) =>
   formatSignedPercent(

@@ -177,3 +177,17 @@ export const findInitialCell = grid => {
     ) ?? soldCells[0]
   );
 };
+
+/** The latest sales of the other cells in the column of `cell`, nearest floor first. */
+export const listNeighbourSales = (grid, cell) => {
+  const getDistance = other => Math.abs(other.rowIndex - cell.rowIndex);
+  return grid.cells
+    .filter(
+      other =>
+        other.columnIndex === cell.columnIndex &&
+        other.sale &&
+        other.sale !== cell.sale,
+    )
+    .sort((a, b) => getDistance(a) - getDistance(b))
+    .map(other => other.sale);
+};

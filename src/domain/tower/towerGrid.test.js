@@ -1,4 +1,9 @@
-import { buildTowerGrid, listTowerViews, SIZES_VIEW } from './towerGrid';
+import {
+  buildTowerGrid,
+  listNeighbourSales,
+  listTowerViews,
+  SIZES_VIEW,
+} from './towerGrid';
 
 const PROJECT = { floors: null, stacks: [] };
 
@@ -117,4 +122,10 @@ test('many near-identical sizes share a column', () => {
   expect(buildGrid(sales).columns).toMatchObject([
     { areaFromSqft: 700, areaToSqft: 712 },
   ]);
+});
+
+test('the neighbours of a cell are the other sold floors of its stack, nearest first', () => {
+  const grid = buildGrid([1, 5, 6].map(floor => buildUnitSale(floor)));
+  const sales = listNeighbourSales(grid, findCell(grid, 5));
+  expect(sales.map(sale => sale.floorFrom)).toEqual([6, 1]);
 });

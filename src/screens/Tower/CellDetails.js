@@ -16,6 +16,7 @@ import { joinParts } from '../../domain/labels';
 import { getAreaUnitLabel } from '../../domain/units';
 import { useUnit } from '../../hooks/useUnit';
 import { CellHistory } from './CellHistory';
+import { NeighbourSales } from './NeighbourSales';
 
 const useCellHeading = (grid, cell) => {
   const unit = useUnit();
@@ -80,6 +81,7 @@ export const CellPanel = memo(props => {
           isUnit={isUnit}
           medianPsf={props.medianPsf}
         />
+        <NeighbourSales grid={props.grid} cell={props.cell} />
       </ScrollColumn>
       <CheckPriceButton {...props} />
     </Card>

@@ -11,10 +11,10 @@ import {
 } from '../../domain/labels';
 import { useUnit } from '../../hooks/useUnit';
 
-export const SaleHistoryRow = ({ sale, note }) => {
+export const SaleHistoryRow = ({ sale, note, testID = 'history-row' }) => {
   const unit = useUnit();
   return (
-    <View accessible testID="history-row" style={styles.row}>
+    <View accessible testID={testID} style={styles.row}>
       <View style={styles.description}>
         <TwoLineCell
           title={formatSaleDate(sale)}
