@@ -123,7 +123,7 @@ def verify_code(client, email, code):
     return client.post("/auth/verify", json={"email": email, "code": code})
 
 
-def sign_in(client, mailbox, email="ann@example.com"):
+def sign_in(client, mailbox, email="buyer@example.com"):
     """Sign in by email code and return the headers that authenticate a request."""
     response = verify_code(client, email, request_code(client, mailbox, email))
     return {"Authorization": f"Bearer {response.raise_for_status().json()['token']}"}

@@ -60,10 +60,10 @@ def test_failed_commit_of_a_record_gets_500(client, auth_headers, isolated_conne
 
 
 def test_failed_commit_of_a_token_gets_500(client, mailbox, isolated_connection):
-    code = request_code(client, mailbox, "ann@example.com")
+    code = request_code(client, mailbox, "buyer@example.com")
     fail_commits_of_inserts(isolated_connection, "access_tokens")
 
-    assert verify_code(client, "ann@example.com", code).status_code == 500
+    assert verify_code(client, "buyer@example.com", code).status_code == 500
 
 
 def test_outage_gets_503(client, auth_headers, refuse_connections):

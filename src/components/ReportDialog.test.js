@@ -74,10 +74,10 @@ const finishDismissal = async () => {
 
 test('the stored title names the client', async () => {
   const device = await openDialog();
-  await typeText(/^Client name/, ' Mdm Tan ');
+  await typeText(/^Client name/, ' Example Client ');
   await createPdf();
   expect(device.getUserData().reports).toMatchObject([
-    { kind: 'project', title: 'Alder Court, for Mdm Tan' },
+    { kind: 'project', title: 'Alder Court, for Example Client' },
   ]);
 });
 
@@ -151,7 +151,7 @@ test('a note survives closing the dialog', async () => {
 
 test("the next report does not inherit the previous client's name", async () => {
   await openDialog();
-  await typeText(/^Client name/, 'Mdm Tan');
+  await typeText(/^Client name/, 'Example Client');
   await createPdf();
   await pressButton('Close');
   await pressButton('PDF');

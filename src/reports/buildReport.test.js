@@ -96,12 +96,12 @@ describe('the first page', () => {
   test('prints only the Prepared by details that are filled in', () => {
     const preparedBy = {
       name: '',
-      agency: 'Harbour Realty',
+      agency: 'Example Realty',
       registrationNumber: 'R012345A',
       phone: '',
     };
     expect(renderText(content, { preparedBy })).toContain(
-      'Prepared by Harbour Realty Reg. no. R012345A Median',
+      'Prepared by Example Realty Reg. no. R012345A Median',
     );
   });
 

@@ -17,7 +17,7 @@ def test_forwarded_address_counts_only_from_a_configured_proxy(
         for address in ("198.51.100.1", "198.51.100.2"):
             client.post(
                 "/auth/request",
-                json={"email": "ann@example.com"},
+                json={"email": "buyer@example.com"},
                 headers={"X-Forwarded-For": address},
             ).raise_for_status()
 

@@ -9,7 +9,7 @@ from storeyline.accounts.models import SignInCode
 from storeyline.accounts.service import delete_expired_credentials
 from tests.support import request_code, run_concurrently, sign_in, verify_code
 
-EMAIL = "ann@example.com"
+EMAIL = "buyer@example.com"
 
 
 def post_code_request(client, email=EMAIL):
@@ -34,8 +34,8 @@ def test_mailed_code_signs_in(client, mailbox):
 
 
 def test_email_is_trimmed_and_case_insensitive(client, mailbox):
-    first = verify_code(client, EMAIL, request_code(client, mailbox, " Ann@Example.COM "))
-    second = verify_code(client, "ANN@example.com", request_code(client, mailbox, EMAIL))
+    first = verify_code(client, EMAIL, request_code(client, mailbox, " Buyer@Example.COM "))
+    second = verify_code(client, "BUYER@example.com", request_code(client, mailbox, EMAIL))
 
     assert first.json()["userId"] == second.json()["userId"]
 
@@ -43,7 +43,7 @@ def test_email_is_trimmed_and_case_insensitive(client, mailbox):
 def test_request_answers_alike_for_known_and_unknown_addresses(client, mailbox):
     sign_in(client, mailbox, EMAIL)
 
-    known, unknown = post_code_request(client), post_code_request(client, "bob@example.com")
+    known, unknown = post_code_request(client), post_code_request(client, "agent@example.com")
 
     assert (known.status_code, known.json()) == (unknown.status_code, unknown.json())
 
@@ -53,8 +53,8 @@ def test_request_answers_alike_for_known_and_unknown_addresses(client, mailbox):
     [
         "",
         "ann",
-        "ann@example.com\r\nBcc: bob@example.com",
-        "ann@example.com, bob@example.com",
+        "buyer@example.com\r\nBcc: agent@example.com",
+        "buyer@example.com, agent@example.com",
         "=?utf-8?q?bob?=@example.com",
         f"{'a' * 300}@example.com",
     ],
@@ -73,7 +73,7 @@ def test_wrong_code_is_refused(client, mailbox):
 def test_code_is_refused_for_another_address(client, mailbox):
     code = request_code(client, mailbox, EMAIL)
 
-    assert verify_code(client, "bob@example.com", code).status_code == 401
+    assert verify_code(client, "agent@example.com", code).status_code == 401
 
 
 def test_code_works_once(client, mailbox):

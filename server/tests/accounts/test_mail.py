@@ -4,7 +4,7 @@ from aiosmtpd.smtp import AuthResult
 
 from tests.support import Mailbox, build_settings, find_free_port, request_code, verify_code
 
-BODY = {"email": "ann@example.com"}
+BODY = {"email": "buyer@example.com"}
 
 
 @pytest.fixture

@@ -87,13 +87,13 @@ def test_token_unknown_to_the_database_does_not_report_a_deletion(client, settin
 
 
 def test_account_deletion_removes_only_its_own_data(client, mailbox, session, auth_headers):
-    for headers in (auth_headers, sign_in(client, mailbox, "bob@example.com")):
+    for headers in (auth_headers, sign_in(client, mailbox, "agent@example.com")):
         client.put(f"/portfolios/{uuid4()}", json=build_portfolio(), headers=headers)
         client.put(f"/filters/{uuid4()}", json=build_filter(), headers=headers)
 
     client.delete("/account", headers=auth_headers)
 
-    assert session.scalars(select(User.email)).all() == ["bob@example.com"]
+    assert session.scalars(select(User.email)).all() == ["agent@example.com"]
     assert session.scalar(select(func.count(SyncedRecord.id))) == 2
 
 

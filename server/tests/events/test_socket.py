@@ -67,7 +67,7 @@ def test_edit_reaches_its_owner(client, auth_headers):
 
 
 def test_edit_reaches_nobody_else(client, mailbox, auth_headers):
-    other_headers = sign_in(client, mailbox, "bob@example.com")
+    other_headers = sign_in(client, mailbox, "agent@example.com")
     with open_socket(client) as guest_socket, open_socket(client, other_headers) as other_socket:
         put_portfolio(client, auth_headers)
         # Events arrive in commit order, so a leaked one would arrive before this one.

@@ -13,7 +13,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 
 @pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
 def test_body_limit_is_64_kb(client, excess_bytes, expected_status):
-    body = '{"email": "ann@example.com"}'.ljust(65_536 + excess_bytes)
+    body = '{"email": "buyer@example.com"}'.ljust(65_536 + excess_bytes)
 
     response = client.post("/auth/request", content=body, headers=JSON_HEADERS)
 

@@ -50,7 +50,7 @@ def records(client, collection, auth_headers):
 
 @pytest.fixture
 def other_user_records(records, client, mailbox):
-    return replace(records, headers=sign_in(client, mailbox, "bob@example.com"))
+    return replace(records, headers=sign_in(client, mailbox, "agent@example.com"))
 
 
 @pytest.fixture
