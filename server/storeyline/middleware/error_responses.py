@@ -35,6 +35,8 @@ class ErrorResponseMiddleware(HttpMiddleware):
         except ClientDisconnect:
             logger.info("client_disconnected")
         except Exception:
-            await send_error(ApiError("The server failed to handle the request"))
-            # The ASGI server logs it.
+            internal_error = ApiError("The server failed to handle the request")
+            # The ASGI server logs the exception and then closes the connection.
+            internal_error.headers["Connection"] = "close"
+            await send_error(internal_error)
             raise

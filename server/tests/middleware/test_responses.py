@@ -25,15 +25,23 @@ def test_framework_error_has_code_and_detail(
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
 
 
-def test_unexpected_exception_gets_500_without_its_message(app):
+@pytest.fixture
+def failure_response(app):
     @app.get("/failure")
     def raise_error():
         raise RuntimeError("private message")
 
-    response = TestClient(app, raise_server_exceptions=False).get("/failure")
+    return TestClient(app, raise_server_exceptions=False).get("/failure")
 
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
-    assert "private message" not in response.text
+
+def test_unexpected_exception_gets_500_without_its_message(failure_response):
+    assert failure_response.status_code == 500
+    assert failure_response.json()["code"] == "internal_error"
+    assert "private message" not in failure_response.text
+
+
+def test_500_tells_the_client_not_to_reuse_the_connection(failure_response):
+    assert failure_response.headers["Connection"] == "close"
 
 
 @pytest.mark.parametrize("path", ["/health", "/portfolios", "/unknown"])
