@@ -51,13 +51,20 @@ const Figures = ({ project, metrics }) => {
 };
 
 /** A project with its 12-month figures and price history. `tag` says why it is offered. */
-export const ProjectPreviewCard = ({ project, tag, testID, style }) => {
+export const ProjectPreviewCard = ({
+  project,
+  fallbackMetrics,
+  tag,
+  testID,
+  style,
+}) => {
   const openProject = useOpenProject();
   const projectPath = buildProjectPath(project.id);
-  const [metrics, breakdown] = useMarketQueries([
+  const [metricsQuery, breakdown] = useMarketQueries([
     { path: `${projectPath}/metrics`, params: { period: 12 } },
     { path: `${projectPath}/breakdown` },
   ]);
+  const metrics = metricsQuery.data ?? fallbackMetrics;
   return (
     <Touchable
       testID={testID}
@@ -76,8 +83,8 @@ export const ProjectPreviewCard = ({ project, tag, testID, style }) => {
       </View>
       <View style={styles.footer}>
         {metrics.status === 'loading' && <SkeletonBlock height="auto" />}
-        {metrics.data && <Figures project={project} metrics={metrics.data} />}
-        {metrics.data && breakdown.data && (
+        {metrics && <Figures project={project} metrics={metrics} />}
+        {metrics && breakdown.data && (
           <Sparkline
             values={breakdown.data.quarterlyPsf.map(entry => entry.medianPsf)}
             summary="Median price by quarter"

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,9 +20,7 @@ const useHotSellers = recentProjects => {
     isEnabled: recentProjects.length < COLLAPSED_PROJECT_COUNT,
   });
   const recentIds = new Set(recentProjects.map(project => project.id));
-  return (data?.items ?? [])
-    .map(row => row.project)
-    .filter(project => !recentIds.has(project.id));
+  return (data?.items ?? []).filter(row => !recentIds.has(row.project.id));
 };
 
 export const RecentProjects = ({ style }) => {
@@ -33,6 +32,7 @@ export const RecentProjects = ({ style }) => {
     ? projects
     : projects.slice(0, COLLAPSED_PROJECT_COUNT);
   // On a tablet, hot sellers complete the grid until enough projects have been opened.
+  // Their cells exist before they load, so that no card moves under a finger.
   const emptyCellCount = isPhone
     ? 0
     : Math.max(0, COLLAPSED_PROJECT_COUNT - projects.length);
@@ -45,7 +45,7 @@ export const RecentProjects = ({ style }) => {
     <View style={style}>
       <SectionHeading title="Recent projects" action={toggleAction} />
       {projects.length === 0 ? (
-        <FirstSearchCard hotSellers={hotSellers} />
+        <FirstSearchCard hotSellers={hotSellers.map(row => row.project)} />
       ) : (
         <View style={styles.grid}>
           {visibleProjects.map(project => (
@@ -56,15 +56,20 @@ export const RecentProjects = ({ style }) => {
               style={cardStyle}
             />
           ))}
-          {hotSellers.slice(0, emptyCellCount).map(project => (
-            <ProjectPreviewCard
-              key={project.id}
-              project={project}
-              tag="Hot seller"
-              testID="best-seller"
-              style={cardStyle}
-            />
-          ))}
+          {range(emptyCellCount).map(index =>
+            hotSellers[index] ? (
+              <ProjectPreviewCard
+                key={index}
+                project={hotSellers[index].project}
+                fallbackMetrics={hotSellers[index].metrics}
+                tag="Hot seller"
+                testID="best-seller"
+                style={cardStyle}
+              />
+            ) : (
+              <View key={index} style={cardStyle} />
+            ),
+          )}
         </View>
       )}
     </View>
@@ -80,5 +85,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   fullCard: { width: '100%' },
-  halfCard: { flexGrow: 1, flexBasis: '40%' },
+  halfCard: { flexGrow: 1, flexBasis: '40%', minHeight: 164 },
 });
