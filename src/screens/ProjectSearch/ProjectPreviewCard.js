@@ -82,7 +82,9 @@ export const ProjectPreviewCard = ({
         <Icon name="chevron-right" color={palette.textSecondary} />
       </View>
       <View style={styles.footer}>
-        {metrics.status === 'loading' && <SkeletonBlock height="auto" />}
+        {!metrics && metricsQuery.status === 'loading' && (
+          <SkeletonBlock height="auto" />
+        )}
         {metrics && <Figures project={project} metrics={metrics} />}
         {metrics && breakdown.data && (
           <Sparkline
